@@ -1,0 +1,19 @@
+import Ionicons from "@expo/vector-icons/Ionicons.js";
+import { useTheme } from "react-native-paper";
+
+/** Decorative: the text or `aria-label` beside it carries the meaning. */
+const Icon = ({ name, size = 20, tone, color, style }) => {
+  const { colors, tones } = useTheme();
+
+  return (
+    <Ionicons
+      aria-hidden
+      name={name}
+      size={size}
+      color={color ?? tones[tone]?.text ?? colors.onSurfaceVariant}
+      style={style}
+    />
+  );
+};
+
+export default Icon;

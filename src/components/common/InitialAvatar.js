@@ -1,0 +1,10 @@
+import { Avatar } from "react-native-paper";
+
+const InitialAvatar = ({ name, size = 44 }) => {
+  // Destructuring reads a whole code point, where name[0] would split a surrogate pair.
+  const [initial] = name;
+
+  return <Avatar.Text aria-hidden label={initial.toUpperCase()} size={size} />;
+};
+
+export default InitialAvatar;

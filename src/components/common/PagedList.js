@@ -1,0 +1,52 @@
+import { useMemo } from "react";
+import { FlatList, StyleSheet } from "react-native";
+import { SPACING } from "../../constant/theme.js";
+import ErrorNotice from "./ErrorNotice.js";
+import PullToRefresh from "./PullToRefresh.js";
+import QueryBoundary from "./QueryBoundary.js";
+import Spinner from "./Spinner.js";
+
+/** `query` comes from usePagedQuery, and each of its items has an `id`. */
+const PagedList = ({ query, renderItem, empty, header }) => {
+  const items = useMemo(
+    () => query.data?.pages.flatMap((page) => page.items),
+    [query.data],
+  );
+
+  const loadNextPage = () => {
+    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError)
+      query.fetchNextPage();
+  };
+
+  const renderFooter = () => {
+    if (query.isFetchingNextPage) return <Spinner />;
+    if (query.isFetchNextPageError)
+      return <ErrorNotice error={query.error} onRetry={query.fetchNextPage} />;
+    return null;
+  };
+
+  return (
+    <QueryBoundary query={query}>
+      {() => (
+        <FlatList
+          data={items}
+          renderItem={renderItem}
+          ListHeaderComponent={header}
+          ListEmptyComponent={empty}
+          ListFooterComponent={renderFooter()}
+          onEndReached={loadNextPage}
+          refreshControl={<PullToRefresh onRefresh={query.refetch} />}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        />
+      )}
+    </QueryBoundary>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.medium, padding: SPACING.large },
+});
+
+export default PagedList;

@@ -1,0 +1,21 @@
+import { StyleSheet, View } from "react-native";
+import AppText from "./AppText.js";
+
+const RowLabel = ({ label, detail, bold, tone }) => (
+  <View style={styles.text}>
+    <AppText bold={bold} tone={tone}>
+      {label}
+    </AppText>
+    {Boolean(detail) && (
+      <AppText variant="secondary" muted>
+        {detail}
+      </AppText>
+    )}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  text: { flex: 1 },
+});
+
+export default RowLabel;

@@ -1,0 +1,61 @@
+import { StyleSheet, View } from "react-native";
+import { TextInput, useTheme } from "react-native-paper";
+import { SPACING, TOUCH_TARGET } from "../../constant/theme.js";
+import FieldFrame from "./FieldFrame.js";
+import Icon from "./Icon.js";
+
+/** The label stands above the input because Paper's floating label cannot wrap. */
+const TextField = ({
+  label,
+  hideLabel,
+  icon,
+  hint,
+  error,
+  style,
+  ...inputProps
+}) => {
+  const { colors } = useTheme();
+
+  return (
+    <FieldFrame
+      label={hideLabel ? null : label}
+      hint={hint}
+      error={error}
+      style={style}
+    >
+      <View>
+        <TextInput
+          mode="outlined"
+          aria-label={label}
+          error={Boolean(error)}
+          style={[
+            { backgroundColor: colors.surface },
+            !inputProps.multiline && styles.singleLine,
+          ]}
+          contentStyle={icon && styles.afterIcon}
+          {...inputProps}
+        />
+        {icon && (
+          <View style={styles.icon}>
+            <Icon name={icon} />
+          </View>
+        )}
+      </View>
+    </FieldFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  singleLine: { minHeight: TOUCH_TARGET },
+  afterIcon: { paddingLeft: 42 },
+  icon: {
+    position: "absolute",
+    top: 0,
+    bottom: 0,
+    left: SPACING.medium,
+    justifyContent: "center",
+    pointerEvents: "none",
+  },
+});
+
+export default TextField;

@@ -1,0 +1,59 @@
+import {
+  endSession,
+  updateAccount,
+  useSessionStore,
+} from "../stores/sessionStore.js";
+import { apiClient } from "./apiClient.js";
+import { syncServerClock } from "./serverClock.js";
+
+export const ACCOUNT_KEY = ["account"];
+
+/** Fetches the account into the session store. Resolves to null if the session ends meanwhile. */
+export async function refreshAccount() {
+  const sessionAtRequest = useSessionStore.getState();
+  const { serverTime, ...account } = await apiClient.get("/me");
+  syncServerClock(serverTime);
+
+  const session = useSessionStore.getState();
+  if (!session.token) return null;
+  // The reply may predate a change saved while it was in flight, such as going on duty.
+  if (session !== sessionAtRequest) return refreshAccount();
+
+  await updateAccount(account);
+  return account;
+}
+
+export async function updatePreferences(preferences) {
+  const { language, notificationSettings } = await apiClient.patch(
+    "/me",
+    preferences,
+  );
+  await updateAccount({ language, notificationSettings });
+}
+
+export async function registerCenter(values) {
+  await updateAccount({
+    role: "center",
+    center: await apiClient.post("/center", values),
+  });
+}
+
+export async function updateCenter(values) {
+  await updateAccount({ center: await apiClient.patch("/center", values) });
+}
+
+export async function registerRider(values) {
+  await updateAccount({
+    role: "rider",
+    rider: await apiClient.post("/rider", values),
+  });
+}
+
+export async function updateRider(values) {
+  await updateAccount({ rider: await apiClient.patch("/rider", values) });
+}
+
+export async function deleteAccount() {
+  await apiClient.delete("/me");
+  await endSession("deleted");
+}

@@ -1,0 +1,37 @@
+import { create } from "zustand";
+
+/** `status` is "online", "offline" (the phone has no network) or "unreachable" (no response). */
+export const useConnectivityStore = create(() => ({
+  status: "online",
+  hasNetwork: true,
+}));
+
+/**
+ * `isInternetReachable` is ignored: it is null at launch, and false on networks that block the
+ * system's probe although the server answers.
+ *
+ * @param {import("../device/index.js").NetworkState} networkState
+ */
+export function reportNetworkState({ isConnected }) {
+  const hasNetwork = isConnected !== false;
+  if (hasNetwork === useConnectivityStore.getState().hasNetwork) return;
+  useConnectivityStore.setState({
+    hasNetwork,
+    status: hasNetwork ? "online" : "offline",
+  });
+}
+
+function setStatus(status) {
+  if (status !== useConnectivityStore.getState().status)
+    useConnectivityStore.setState({ status });
+}
+
+export function reportServerReachable() {
+  setStatus("online");
+}
+
+export function reportServerUnreachable() {
+  setStatus(
+    useConnectivityStore.getState().hasNetwork ? "unreachable" : "offline",
+  );
+}
