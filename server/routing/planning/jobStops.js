@@ -1,0 +1,37 @@
+// Equally good runs resolve in this order, so at a shared counter the most pressing bag goes first.
+function compareJobs(first, second) {
+  return (
+    Number(second.isUrgent) - Number(first.isUrgent) ||
+    first.deadlineAt - second.deadlineAt
+  );
+}
+
+/** Lists each job's remaining stops and the distinct locations they use. Location 0 is `start`. */
+export function listJobStops(start, jobs) {
+  const locations = [start];
+  const locationIndexesByKey = new Map();
+
+  function createStop({ orderId, isUrgent }, step, point, deadlineAt) {
+    const key = `${point.lat} ${point.lng}`;
+    if (!locationIndexesByKey.has(key)) {
+      locationIndexesByKey.set(key, locations.length);
+      locations.push(point);
+    }
+    return {
+      orderId,
+      step,
+      point,
+      locationIndex: locationIndexesByKey.get(key),
+      isUrgent,
+      deadlineAt,
+    };
+  }
+
+  const stopsByJob = jobs.toSorted(compareJobs).map((job) => {
+    const delivery = createStop(job, "delivery", job.drop, job.deadlineAt);
+    return job.pickup
+      ? [createStop(job, "pickup", job.pickup, Infinity), delivery]
+      : [delivery];
+  });
+  return { locations, stopsByJob };
+}
