@@ -1,0 +1,7 @@
+/** Parses "lat,lng lat,lng …" to GeoJSON positions. Text keeps each drawn shape to a few lines. */
+export function parseLine(text) {
+  return text
+    .trim()
+    .split(/\s+/)
+    .map((pair) => pair.split(",").map(Number).reverse());
+}
