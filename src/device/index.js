@@ -4,8 +4,8 @@
  * Read members of `device` when they are called or rendered, never at import.
  *
  * @typedef {object} Device
- * @property {{apiUrl: string, platform: string, appVersion: string}} config
- *   `apiUrl` is the server's origin, with no `/api` and no trailing slash.
+ * @property {Config} config
+ * @property {() => string} createUuid
  * @property {TokenStore} tokenStore
  * @property {Storage} storage
  * @property {Network} network
@@ -20,6 +20,14 @@
  * @property {import("react").ComponentType<DatePickerProps>} DatePicker
  * @property {Alerts} alerts
  * @property {{captureError: (error: unknown) => void}} crashReports
+ */
+
+/**
+ * @typedef {object} Config
+ * @property {string} apiUrl The server's origin, with no `/api` and no trailing slash.
+ * @property {string} platform
+ * @property {string} appVersion
+ * @property {string[]} languageCodes The phone's preferred languages, in order.
  */
 
 /**
@@ -66,7 +74,7 @@
  * @property {number} lat
  * @property {number} lng
  * @property {string} title
- * @property {boolean} [stale] Draws the marker grey.
+ * @property {boolean} [stale] Draws a rider marker grey.
  */
 
 /**
@@ -79,6 +87,7 @@
  * @property {{id: string, polygon: object}[]} [polygons] GeoJSON Polygon or MultiPolygon.
  * @property {{points: Point[], dashed?: boolean} | null} [route]
  * @property {(point: Point) => void} [onPress]
+ * @property {boolean} [interactive] False disables pan and zoom, for a map inside a ScrollView.
  * @property {object} [style] Must give the map a height.
  */
 
@@ -130,7 +139,9 @@
  * @property {string | Uint8Array} content
  * @property {"utf8" | "base64"} [encoding] Of string content; the default is "utf8".
  *
- * @typedef {{shareFile: (file: SharedFile) => Promise<void>}} Files
+ * @typedef {object} Files Each call opens the share sheet.
+ * @property {(file: SharedFile) => Promise<void>} shareFile
+ * @property {(document: {fileName: string, html: string}) => Promise<void>} sharePdf
  */
 
 /**
