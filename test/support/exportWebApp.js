@@ -1,0 +1,12 @@
+// Exports the browser build once, for all of the browser tests.
+import { runExpo } from "../../dev/runExpo.js";
+import { WEB_EXPORT_DIRECTORY } from "./browser/serveWebApp.js";
+
+runExpo([
+  "export",
+  "dev",
+  "--platform",
+  "web",
+  "--output-dir",
+  WEB_EXPORT_DIRECTORY,
+]);

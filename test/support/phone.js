@@ -1,0 +1,92 @@
+import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
+import { rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { launchChromium } from "../../dev/launchChromium.js";
+import { createPhoneDriver } from "./browser/createPhoneDriver.js";
+import { openAppPage } from "./browser/openAppPage.js";
+import { writeQrVideo } from "./browser/qrCodes.js";
+import { serveWebApp } from "./browser/serveWebApp.js";
+
+export { decodeQr } from "./browser/qrCodes.js";
+
+const GRANTED_PERMISSIONS = {
+  locationPermission: "granted",
+  cameraPermission: "granted",
+  notificationPermission: "granted",
+};
+
+const phonesByTest = new WeakMap();
+
+/**
+ * Opens the app in a Chromium of its own, since a fake camera belongs to a whole browser.
+ * The caller must call `close`.
+ *
+ * @param {object} options
+ * @param {object} options.server From `startTestServer`. The page's clock starts at its time.
+ * @param {string} [options.token] Omit it to start signed out.
+ * @param {{lat: number, lng: number}} [options.position]
+ * @param {object} [options.controls] Stand-in controls. Every permission starts as granted.
+ * @param {"en" | "si" | "ta"} [options.language]
+ * @param {"light" | "dark"} [options.colorScheme]
+ * @param {{width: number, height: number}} [options.viewport]
+ */
+export async function launchPhone({ position, controls, ...pageOptions }) {
+  const webApp = await serveWebApp();
+  const cameraVideoPath = path.join(
+    tmpdir(),
+    `labpalam-camera-${randomUUID()}.y4m`,
+  );
+  let browser;
+
+  async function close() {
+    await browser?.close();
+    webApp.close();
+    await rm(cameraVideoPath, { force: true });
+  }
+
+  try {
+    // Chromium lists no camera unless the video exists.
+    await writeQrVideo(cameraVideoPath, "0");
+    browser = await launchChromium([
+      "--use-fake-device-for-media-stream",
+      `--use-file-for-fake-video-capture=${cameraVideoPath}`,
+    ]);
+    const { page, errors } = await openAppPage(browser, webApp.url, {
+      ...pageOptions,
+      controls: { ...GRANTED_PERMISSIONS, position, ...controls },
+    });
+    return { ...createPhoneDriver(page, cameraVideoPath), errors, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}
+
+/** Launches a phone that closes with the test, and fails the test on any console or page error. */
+export async function openPhone(testContext, options) {
+  if (!phonesByTest.has(testContext)) {
+    const phones = [];
+    phonesByTest.set(testContext, phones);
+    // One hook closes them all, because node:test skips the hooks after one that throws.
+    testContext.after(async () => {
+      await Promise.all(phones.map((phone) => phone.close()));
+      const errors = phones.flatMap((phone) => phone.errors);
+      // A test that has already failed reports only its own error, so print these as well.
+      for (const error of errors) testContext.diagnostic(error);
+      assert.deepEqual(errors, [], "The app logged errors");
+    });
+  }
+  const phone = await launchPhone(options);
+  phonesByTest.get(testContext).push(phone);
+  return phone;
+}
+
+/** Moves the server's clock and each phone's. A page timer that falls due fires once. */
+export async function advanceClocks(server, phones, milliseconds) {
+  await server.clock.advance(milliseconds);
+  await Promise.all(
+    phones.map(({ page }) => page.clock.fastForward(milliseconds)),
+  );
+}
