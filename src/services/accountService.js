@@ -31,22 +31,29 @@ export async function updatePreferences(preferences) {
   await updateAccount({ language, notificationSettings });
 }
 
-export async function registerCenter(values) {
-  await updateAccount({
-    role: "center",
-    center: await apiClient.post("/center", values),
-  });
+async function registerRole(role, values) {
+  try {
+    await updateAccount({
+      role,
+      [role]: await apiClient.post(`/${role}`, values),
+    });
+  } catch (error) {
+    if (error.code !== "already_registered") throw error;
+    // An earlier attempt succeeded although its reply was lost.
+    await refreshAccount();
+  }
+}
+
+export function registerCenter(values) {
+  return registerRole("center", values);
+}
+
+export function registerRider(values) {
+  return registerRole("rider", values);
 }
 
 export async function updateCenter(values) {
   await updateAccount({ center: await apiClient.patch("/center", values) });
-}
-
-export async function registerRider(values) {
-  await updateAccount({
-    role: "rider",
-    rider: await apiClient.post("/rider", values),
-  });
 }
 
 export async function updateRider(values) {

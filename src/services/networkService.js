@@ -19,3 +19,7 @@ export function getNetwork(networkId) {
 export function joinNetwork(networkId) {
   return apiClient.post(`/networks/${networkId}/join`);
 }
+
+export function canRequestPartnership(network) {
+  return network.status === null || network.status === "rejected";
+}

@@ -4,3 +4,7 @@ const SRI_LANKAN_NUMBER = /^\+94(\d{2})(\d{3})(\d{4})$/;
 export function formatPhone(phone) {
   return phone.replace(SRI_LANKAN_NUMBER, "0$1 $2 $3");
 }
+
+export function formatLogin(account) {
+  return account.email ?? formatPhone(account.phone);
+}

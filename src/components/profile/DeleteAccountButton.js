@@ -1,0 +1,44 @@
+import { useMutation } from "@tanstack/react-query";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { deleteAccount } from "../../services/accountService.js";
+import Button from "../common/Button.js";
+import ConfirmDialog from "../common/ConfirmDialog.js";
+import Notice from "../common/Notice.js";
+
+const DeleteAccountButton = ({ warning }) => {
+  const { t } = useTranslation("profile");
+  const [isConfirming, setIsConfirming] = useState(false);
+  const deletion = useMutation({ mutationFn: deleteAccount });
+
+  const openDialog = () => {
+    deletion.reset();
+    setIsConfirming(true);
+  };
+
+  return (
+    <>
+      <Button
+        variant="text"
+        tone="red"
+        label={t("deletion.action")}
+        onPress={openDialog}
+      />
+      <ConfirmDialog
+        visible={isConfirming}
+        destructive
+        title={t("deletion.title")}
+        message={t("deletion.message")}
+        confirmLabel={t("deletion.action")}
+        loading={deletion.isPending}
+        error={deletion.error}
+        onConfirm={deletion.mutate}
+        onDismiss={() => setIsConfirming(false)}
+      >
+        {Boolean(warning) && <Notice tone="amber" message={warning} />}
+      </ConfirmDialog>
+    </>
+  );
+};
+
+export default DeleteAccountButton;

@@ -1,0 +1,40 @@
+import { useTranslation } from "react-i18next";
+import { formatDate } from "../../utils/formatDate.js";
+import { formatPhone } from "../../utils/formatPhone.js";
+import IconRow from "../common/IconRow.js";
+import Pill from "../common/Pill.js";
+import IdentityCard from "./IdentityCard.js";
+
+const VERIFICATION_STYLES = {
+  pending: { tone: "amber", icon: "time-outline" },
+  verified: { tone: "green", icon: "shield-checkmark-outline" },
+  refused: { tone: "red", icon: "close-circle-outline" },
+  suspended: { tone: "red", icon: "pause-circle-outline" },
+};
+
+const RiderIdentityCard = ({ rider, onEdit }) => {
+  const { t } = useTranslation("profile");
+  const vehicle = t(`common:vehicles.${rider.vehicle}`);
+
+  return (
+    <IdentityCard
+      name={rider.name}
+      detail={`${vehicle} · ${rider.plate}`}
+      onEdit={onEdit}
+    >
+      <Pill
+        label={t(`verification.${rider.verificationStatus}`)}
+        {...VERIFICATION_STYLES[rider.verificationStatus]}
+      />
+      <IconRow icon="business-outline">{rider.networkName}</IconRow>
+      <IconRow icon="call-outline">{formatPhone(rider.phone)}</IconRow>
+      {rider.trainedOn !== null && (
+        <IconRow icon="school-outline">
+          {t("trainedOn", { date: formatDate(rider.trainedOn) })}
+        </IconRow>
+      )}
+    </IdentityCard>
+  );
+};
+
+export default RiderIdentityCard;

@@ -1,0 +1,64 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { centerUpdateSchema } from "@labpalam/rules";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import ConfirmDialog from "../../components/common/ConfirmDialog.js";
+import FormFrame from "../../components/common/FormFrame.js";
+import CenterFields from "../../components/registration/CenterFields.js";
+import { useAccount } from "../../hooks/useAccount.js";
+import { useProfileEdit } from "../../hooks/useProfileEdit.js";
+import { updateCenter } from "../../services/accountService.js";
+import { listNetworks, NETWORK_KEYS } from "../../services/networkService.js";
+import { queryClient } from "../../services/queryClient.js";
+import { formatPhone } from "../../utils/formatPhone.js";
+
+async function saveCenter(values) {
+  await updateCenter(values);
+  queryClient.invalidateQueries({ queryKey: NETWORK_KEYS.all });
+}
+
+const EditCenterScreen = () => {
+  const { t } = useTranslation("profile");
+  const { center } = useAccount();
+  const form = useForm({
+    resolver: zodResolver(centerUpdateSchema),
+    defaultValues: {
+      ...center,
+      contactPhone: formatPhone(center.contactPhone),
+    },
+  });
+
+  const getWarning = async ({ lat, lng }) => {
+    if (lat === center.lat && lng === center.lng) return null;
+    const networks = await listNetworks({ lat, lng });
+    const lostNames = networks
+      .filter(
+        ({ status, coversCenter }) => status === "approved" && !coversCenter,
+      )
+      .map(({ name }) => name);
+    return lostNames.length > 0
+      ? t("edit.approvalsMessage", { networks: lostNames.join(", ") })
+      : null;
+  };
+
+  const { submission, isSaved, dialogProps } = useProfileEdit({
+    form,
+    getWarning,
+    saveValues: saveCenter,
+  });
+
+  return (
+    <FormFrame
+      title={t("edit.title")}
+      control={form.control}
+      submission={submission}
+      isSaved={isSaved}
+      trailingFields={["lat", "lng"]}
+    >
+      <CenterFields control={form.control} />
+      <ConfirmDialog title={t("edit.approvalsTitle")} {...dialogProps} />
+    </FormFrame>
+  );
+};
+
+export default EditCenterScreen;
