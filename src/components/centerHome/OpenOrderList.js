@@ -1,0 +1,53 @@
+import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet, View } from "react-native";
+import { SPACING } from "../../constant/theme.js";
+import PullToRefresh from "../common/PullToRefresh.js";
+import Section from "../common/Section.js";
+import NoActivePickups from "./NoActivePickups.js";
+import OpenOrderCard from "./OpenOrderCard.js";
+import UsualOrders from "./UsualOrders.js";
+
+const renderOrder = ({ item }) => <OpenOrderCard order={item} />;
+
+/** Unaccounted bags are pinned above the live orders. */
+const OpenOrderList = ({ orders, onRefresh }) => {
+  const { t } = useTranslation("orders");
+  const unaccountedOrders = orders.filter((order) => order.unaccounted);
+  const liveOrders = orders.filter((order) => !order.unaccounted);
+
+  const header = (
+    <View style={styles.header}>
+      {unaccountedOrders.length > 0 && (
+        <Section title={t("home.unaccounted")}>
+          {unaccountedOrders.map((order) => (
+            <OpenOrderCard key={order.id} order={order} />
+          ))}
+        </Section>
+      )}
+      {liveOrders.length > 0 ? (
+        <Section title={t("home.active", { total: liveOrders.length })} />
+      ) : (
+        <NoActivePickups />
+      )}
+    </View>
+  );
+
+  return (
+    <FlatList
+      data={liveOrders}
+      renderItem={renderOrder}
+      initialNumToRender={4}
+      ListHeaderComponent={header}
+      ListFooterComponent={UsualOrders}
+      refreshControl={<PullToRefresh onRefresh={onRefresh} />}
+      contentContainerStyle={styles.content}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.medium },
+  content: { gap: SPACING.medium, padding: SPACING.large },
+});
+
+export default OpenOrderList;

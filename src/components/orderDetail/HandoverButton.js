@@ -1,0 +1,35 @@
+import { useTranslation } from "react-i18next";
+import { useOrderMutation } from "../../hooks/useOrderMutation.js";
+import { confirmHandover } from "../../services/orderService.js";
+import { formatTime } from "../../utils/formatDate.js";
+import Button from "../common/Button.js";
+import ErrorNotice from "../common/ErrorNotice.js";
+import FieldFrame from "../common/FieldFrame.js";
+import IconRow from "../common/IconRow.js";
+
+const HandoverButton = ({ order }) => {
+  const { t } = useTranslation("orders");
+  const handover = useOrderMutation(() => confirmHandover(order.id));
+
+  if (order.handoverAt) {
+    return (
+      <IconRow icon="checkmark-circle-outline" tone="green">
+        {t("rider.handoverConfirmed", { time: formatTime(order.handoverAt) })}
+      </IconRow>
+    );
+  }
+
+  return (
+    <FieldFrame hint={t("rider.handoverHint")}>
+      <ErrorNotice error={handover.error} />
+      <Button
+        variant="outlined"
+        label={t("rider.confirmHandover")}
+        loading={handover.isPending}
+        onPress={() => handover.mutate()}
+      />
+    </FieldFrame>
+  );
+};
+
+export default HandoverButton;

@@ -1,0 +1,59 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import EmptyState from "../../components/common/EmptyState.js";
+import ScreenFrame from "../../components/common/ScreenFrame.js";
+import Spinner from "../../components/common/Spinner.js";
+import OrderForm from "../../components/orderForm/OrderForm.js";
+import { useAccount } from "../../hooks/useAccount.js";
+import { useNetworks } from "../../hooks/useNetworks.js";
+import { useRecentOrders } from "../../hooks/useRecentOrders.js";
+import { getDraft } from "../../stores/draftStore.js";
+import {
+  findDefaultHospital,
+  listApprovedHospitals,
+} from "../../utils/approvedHospitals.js";
+
+/** `route.params.draft` prefills the form when an order is repeated. */
+const NewOrderScreen = ({ navigation, route }) => {
+  const { t } = useTranslation("orders");
+  const { center } = useAccount();
+  const networks = useNetworks();
+  const lastOrder = useRecentOrders().data?.[0];
+  const [draft] = useState(() => route.params?.draft ?? getDraft());
+  const hospitals = listApprovedHospitals(networks.data ?? [], center);
+
+  // A draft names its hospital, so it opens without waiting for a slow or absent connection.
+  if (!draft && !networks.isFetched) {
+    return (
+      <ScreenFrame title={t("form.title")}>
+        <Spinner />
+      </ScreenFrame>
+    );
+  }
+
+  if (networks.data && hospitals.length === 0) {
+    return (
+      <ScreenFrame title={t("form.title")}>
+        <EmptyState
+          icon="business-outline"
+          title={t("noNetwork.title")}
+          message={t("noNetwork.message")}
+          action={{
+            label: t("noNetwork.action"),
+            onPress: () => navigation.popTo("Tabs", { screen: "Networks" }),
+          }}
+        />
+      </ScreenFrame>
+    );
+  }
+
+  return (
+    <OrderForm
+      draft={draft}
+      hospitals={hospitals}
+      defaultHospital={findDefaultHospital(hospitals, lastOrder)}
+    />
+  );
+};
+
+export default NewOrderScreen;

@@ -1,0 +1,37 @@
+import { isLiveStatus } from "@labpalam/rules";
+import { useTranslation } from "react-i18next";
+import QueryBoundary from "../../components/common/QueryBoundary.js";
+import ScreenFrame from "../../components/common/ScreenFrame.js";
+import OrderDetailCards from "../../components/orderDetail/OrderDetailCards.js";
+import RepeatOrderButton from "../../components/orders/RepeatOrderButton.js";
+import { useOrder } from "../../hooks/useOrder.js";
+
+const OrderDetailScreen = ({ route }) => {
+  const { t } = useTranslation("orders");
+  const { orderId } = route.params;
+  const orderQuery = useOrder(orderId);
+  const order = orderQuery.data;
+
+  // A notification tap reuses this screen for another order: the key resets its scroll and input.
+  return (
+    <ScreenFrame
+      key={orderId}
+      title={
+        order ? t("orderNumber", { number: order.number }) : t("detail.title")
+      }
+      footer={
+        order &&
+        !isLiveStatus(order.status) && (
+          <RepeatOrderButton order={order} variant="outlined" />
+        )
+      }
+      onRefresh={orderQuery.refetch}
+    >
+      <QueryBoundary query={orderQuery}>
+        {() => <OrderDetailCards order={order} />}
+      </QueryBoundary>
+    </ScreenFrame>
+  );
+};
+
+export default OrderDetailScreen;
