@@ -1,8 +1,8 @@
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
-import en from "../locales/en/index.js";
-import si from "../locales/si/index.js";
-import ta from "../locales/ta/index.js";
+import en from "../locales/en.js";
+import si from "../locales/si.js";
+import ta from "../locales/ta.js";
 
 export const i18n = createInstance();
 

@@ -1,4 +1,3 @@
-import { randomUUID } from "expo-crypto";
 import { device } from "../device/index.js";
 import { apiClient } from "./apiClient.js";
 
@@ -28,7 +27,8 @@ export function markNotificationsRead(ids) {
 
 /** The device token is a random id of this installation. */
 export async function registerDeviceToken() {
-  const token = (await device.storage.getItem(INSTALL_ID_KEY)) ?? randomUUID();
+  const token =
+    (await device.storage.getItem(INSTALL_ID_KEY)) ?? device.createUuid();
   await device.storage.setItem(INSTALL_ID_KEY, token);
   await apiClient.put("/me/device-token", {
     token,

@@ -1,0 +1,106 @@
+import { readdirSync, readFileSync } from "node:fs";
+import path from "node:path";
+
+const PROJECT_ROOT = path.resolve(import.meta.dirname, "../..");
+const PRODUCT_DIRECTORIES = ["src", "rules", "server"];
+const PLURAL_SUFFIX = /_(zero|one|other)$/;
+const STRING_LITERAL = /["'`]([\w.:-]+)["'`]/g;
+const TEMPLATE_LITERAL = /`((?:[\w.:-]|\$\{[^}]*\})+)`/g;
+const TRANSLATION_CALL = /\bt\(\s*"([^"]+)"/g;
+const NAMESPACE_HOOK = /useTranslation\("(\w+)"/;
+
+function flattenTexts(value, keyPath) {
+  if (typeof value === "string") return [[keyPath.join("."), value]];
+  return Object.entries(value).flatMap(([key, child]) =>
+    flattenTexts(child, [...keyPath, key]),
+  );
+}
+
+function listFirstGroups(source, pattern) {
+  return Array.from(source.matchAll(pattern), (match) => match[1]);
+}
+
+/** Returns every text of `language` in the app, the rules and the server, by "namespace:key". */
+export function loadTexts(language) {
+  const entries = PRODUCT_DIRECTORIES.flatMap((productDirectory) => {
+    const localeDirectory = path.join(
+      PROJECT_ROOT,
+      productDirectory,
+      "locales",
+      language,
+    );
+    return readdirSync(localeDirectory).flatMap((fileName) => {
+      const texts = JSON.parse(
+        readFileSync(path.join(localeDirectory, fileName), "utf8"),
+      );
+      return flattenTexts(texts, []).map(([key, text]) => [
+        `${path.basename(fileName, ".json")}:${key}`,
+        text,
+      ]);
+    });
+  });
+  return new Map(entries);
+}
+
+export function removePluralSuffix(key) {
+  return key.replace(PLURAL_SUFFIX, "");
+}
+
+function readSources() {
+  return PRODUCT_DIRECTORIES.flatMap((productDirectory) => {
+    const directory = path.join(PROJECT_ROOT, productDirectory);
+    return readdirSync(directory, { recursive: true })
+      .filter(
+        (filePath) =>
+          filePath.endsWith(".js") && !filePath.includes("node_modules"),
+      )
+      .map((filePath) => readFileSync(path.join(directory, filePath), "utf8"));
+  });
+}
+
+function addNamespace(key, source) {
+  return key.includes(":")
+    ? key
+    : `${NAMESPACE_HOOK.exec(source)?.[1] ?? "common"}:${key}`;
+}
+
+/** Returns the keys that the source passes to `t` as string literals. */
+export function listRequestedKeys() {
+  return readSources().flatMap((source) =>
+    listFirstGroups(source, TRANSLATION_CALL).map((key) =>
+      addNamespace(key, source),
+    ),
+  );
+}
+
+function createKeyPattern(template) {
+  const fixedParts = template
+    .split(/\$\{[^}]*\}/)
+    .map((part) => part.replaceAll(".", "\\."));
+  return new RegExp(`^${fixedParts.join("\\w+")}$`);
+}
+
+/**
+ * Returns a predicate for whether the source refers to a key: by a string literal, or by a template
+ * with a fixed segment, such as `status.${status}`. Schemas and refusals name `validation` and
+ * `errors` keys without their namespace.
+ */
+export function createKeyUsageCheck() {
+  const literals = new Set();
+  const patterns = [];
+  for (const source of readSources()) {
+    for (const literal of listFirstGroups(source, STRING_LITERAL)) {
+      literals
+        .add(addNamespace(literal, source))
+        .add(`validation:${literal}`)
+        .add(`errors:${literal}`);
+    }
+    for (const template of listFirstGroups(source, TEMPLATE_LITERAL)) {
+      const emptiedTemplate = template.replace(/\$\{[^}]*\}/g, "${}");
+      if (/\w\.|\.\w/.test(emptiedTemplate))
+        patterns.push(createKeyPattern(addNamespace(emptiedTemplate, source)));
+    }
+  }
+  return (key) =>
+    literals.has(key) || patterns.some((pattern) => pattern.test(key));
+}
