@@ -1,0 +1,26 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { Divider } from "react-native-paper";
+import Card from "../common/Card.js";
+import IconRow from "../common/IconRow.js";
+import OrderFlags from "../orders/OrderFlags.js";
+import StopHeading from "./StopHeading.js";
+
+const NextStopCard = ({ stop }) => {
+  const { t } = useTranslation("orders");
+  const navigation = useNavigation();
+  const { job } = stop;
+
+  return (
+    <Card
+      onPress={() => navigation.navigate("OrderDetail", { orderId: job.id })}
+    >
+      <StopHeading stop={stop} />
+      <OrderFlags order={job} />
+      <Divider />
+      <IconRow icon="flask-outline">{`${t("orderNumber", { number: job.number })} · ${t("sampleCount", { count: job.sampleCount })}`}</IconRow>
+    </Card>
+  );
+};
+
+export default NextStopCard;

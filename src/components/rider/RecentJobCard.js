@@ -1,0 +1,56 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Divider } from "react-native-paper";
+import { STEP_APPEARANCE } from "../../constant/stepAppearance.js";
+import { SPACING } from "../../constant/theme.js";
+import { formatRecentTime } from "../../utils/formatDate.js";
+import AppText from "../common/AppText.js";
+import Card from "../common/Card.js";
+import IconRow from "../common/IconRow.js";
+import StatusPill from "../orders/StatusPill.js";
+
+const RecentJobCard = ({ job }) => {
+  const { t } = useTranslation("rider");
+  const navigation = useNavigation();
+
+  return (
+    <Card
+      onPress={() => navigation.navigate("OrderDetail", { orderId: job.id })}
+    >
+      <View style={styles.heading}>
+        <AppText bold>
+          {t("orders:orderNumber", { number: job.number })}
+        </AppText>
+        <StatusPill status={job.status} />
+      </View>
+      <Divider />
+      <View style={styles.rows}>
+        <IconRow icon={STEP_APPEARANCE.pickup.icon}>{job.center.name}</IconRow>
+        <IconRow icon={STEP_APPEARANCE.delivery.icon}>
+          {job.hospital.name}
+        </IconRow>
+        <IconRow icon="time-outline">
+          {formatRecentTime(job.deliveredAt ?? job.closedAt ?? job.assignedAt)}
+        </IconRow>
+        {job.rating !== null && (
+          <IconRow icon="star" tone="amber">
+            {t("job.rated", { rating: job.rating })}
+          </IconRow>
+        )}
+      </View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    gap: SPACING.small,
+  },
+  rows: { gap: SPACING.small },
+});
+
+export default RecentJobCard;

@@ -1,0 +1,41 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { STEP_APPEARANCE } from "../../constant/stepAppearance.js";
+import { SPACING } from "../../constant/theme.js";
+import { formatTime } from "../../utils/formatDate.js";
+import AppText from "../common/AppText.js";
+import Pill from "../common/Pill.js";
+
+const StopHeading = ({ stop: { step, destination, expectedAt } }) => {
+  const { t } = useTranslation("rider");
+
+  return (
+    <View>
+      <View style={styles.topRow}>
+        <Pill label={t(`run.steps.${step}`)} {...STEP_APPEARANCE[step]} />
+        {expectedAt !== null && (
+          <AppText variant="secondary" muted>
+            {t("run.expectedAt", { time: formatTime(expectedAt) })}
+          </AppText>
+        )}
+      </View>
+      <AppText variant="title">{destination.name}</AppText>
+      {Boolean(destination.address) && (
+        <AppText muted>{destination.address}</AppText>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  topRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: SPACING.small,
+    marginBottom: SPACING.small,
+  },
+});
+
+export default StopHeading;

@@ -1,0 +1,45 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { useVerificationPolling } from "../../hooks/useVerificationPolling.js";
+import Button from "../common/Button.js";
+import Notice from "../common/Notice.js";
+import StatusCard from "./StatusCard.js";
+
+const APPEARANCE = {
+  pending: { icon: "hourglass-outline", tone: "amber" },
+  refused: { icon: "close-circle-outline", tone: "red" },
+  suspended: { icon: "pause-circle-outline", tone: "red" },
+};
+
+const VerificationCard = ({
+  rider: { verificationStatus: status, verificationReason, networkName },
+}) => {
+  const { t } = useTranslation("rider");
+  const navigation = useNavigation();
+  useVerificationPolling();
+
+  return (
+    <StatusCard
+      {...APPEARANCE[status]}
+      title={t(`verification.title.${status}`)}
+      message={t(`verification.message.${status}`, { network: networkName })}
+    >
+      {Boolean(verificationReason) && (
+        <Notice
+          tone="grey"
+          title={t("failure.reason")}
+          message={verificationReason}
+        />
+      )}
+      {status === "refused" && (
+        <Button
+          variant="outlined"
+          label={t("verification.editDetails")}
+          onPress={() => navigation.navigate("EditRider")}
+        />
+      )}
+    </StatusCard>
+  );
+};
+
+export default VerificationCard;

@@ -1,0 +1,9 @@
+import { focusManager } from "@tanstack/react-query";
+import { useSyncExternalStore } from "react";
+
+/** True while the app is in the foreground. queryClient.js feeds AppState to `focusManager`. */
+export function useIsAppActive() {
+  return useSyncExternalStore(focusManager.subscribe, () =>
+    focusManager.isFocused(),
+  );
+}

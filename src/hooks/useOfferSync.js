@@ -1,0 +1,46 @@
+import { useQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { getOffer } from "../services/riderService.js";
+import {
+  closeOffer,
+  createOfferUpdater,
+  openOffer,
+  useOfferStore,
+} from "../stores/offerStore.js";
+import { useAccount } from "./useAccount.js";
+import { useIsAppActive } from "./useIsAppActive.js";
+import { useRealtimeEvent } from "./useRealtimeEvent.js";
+
+async function refreshOffer() {
+  const updateOffer = createOfferUpdater();
+  const { offer } = await getOffer();
+  await updateOffer(offer);
+  return offer;
+}
+
+/** Keeps the offer store current in the foreground. Each ping's reply also updates it. */
+export function useOfferSync() {
+  const { onDuty } = useAccount().rider;
+  const offer = useOfferStore((state) => state.offer);
+  const isAppActive = useIsAppActive();
+
+  // Runs again on each reconnect and each return to the foreground.
+  useQuery({
+    queryKey: ["offer"],
+    queryFn: refreshOffer,
+    enabled: onDuty,
+    staleTime: 0,
+  });
+  useRealtimeEvent("offer.new", openOffer);
+  useRealtimeEvent("offer.expired", ({ id }) => closeOffer(id));
+
+  // With no signal, no event reports the expiry. Timers pause in the background, so this restarts.
+  useEffect(() => {
+    if (!offer || !isAppActive) return undefined;
+    const timer = setTimeout(
+      () => closeOffer(offer.id),
+      offer.expiresAt - Date.now(),
+    );
+    return () => clearTimeout(timer);
+  }, [offer, isAppActive]);
+}

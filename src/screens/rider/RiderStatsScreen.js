@@ -1,0 +1,66 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useQuery } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+import EmptyState from "../../components/common/EmptyState.js";
+import PagedList from "../../components/common/PagedList.js";
+import QueryBoundary from "../../components/common/QueryBoundary.js";
+import ScreenFrame from "../../components/common/ScreenFrame.js";
+import OfferShortcut from "../../components/rider/OfferShortcut.js";
+import RecentJobCard from "../../components/rider/RecentJobCard.js";
+import StatsSummary from "../../components/rider/StatsSummary.js";
+import { usePagedQuery } from "../../hooks/usePagedQuery.js";
+import { ORDER_KEYS } from "../../services/orderCache.js";
+import { listOrders } from "../../services/orderService.js";
+import { getRiderStats } from "../../services/riderService.js";
+import { useOfferStore } from "../../stores/offerStore.js";
+
+const PAGE_SIZE = 10;
+
+const renderJob = ({ item }) => <RecentJobCard job={item} />;
+
+const RiderStatsScreen = () => {
+  const { t } = useTranslation("rider");
+  const offer = useOfferStore((state) => state.offer);
+  // A tab stays mounted. Fetching only while it is in front saves the rider's data.
+  const isFocused = useIsFocused();
+  const statsQuery = useQuery({
+    queryKey: ["riderStats"],
+    queryFn: getRiderStats,
+    enabled: isFocused,
+    staleTime: 0,
+  });
+  const jobsQuery = usePagedQuery({
+    queryKey: ORDER_KEYS.history,
+    fetchPage: (cursor) => listOrders({ cursor, limit: PAGE_SIZE }),
+    enabled: isFocused,
+  });
+  const refetchAll = () =>
+    Promise.all([statsQuery.refetch(), jobsQuery.refetch()]);
+
+  return (
+    <ScreenFrame
+      title={t("stats.title")}
+      scroll={false}
+      footer={offer && <OfferShortcut offer={offer} />}
+    >
+      <QueryBoundary query={{ ...statsQuery, refetch: refetchAll }}>
+        {(stats) => (
+          <PagedList
+            query={{ ...jobsQuery, refetch: refetchAll }}
+            header={<StatsSummary stats={stats} />}
+            renderItem={renderJob}
+            empty={
+              <EmptyState
+                icon="cube-outline"
+                title={t("stats.emptyTitle")}
+                message={t("stats.emptyMessage")}
+              />
+            }
+          />
+        )}
+      </QueryBoundary>
+    </ScreenFrame>
+  );
+};
+
+export default RiderStatsScreen;

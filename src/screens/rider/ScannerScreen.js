@@ -1,0 +1,28 @@
+import { useTranslation } from "react-i18next";
+import QueryBoundary from "../../components/common/QueryBoundary.js";
+import ScreenFrame from "../../components/common/ScreenFrame.js";
+import BatchScanner from "../../components/rider/BatchScanner.js";
+import { useJob } from "../../hooks/useJob.js";
+
+/** The step is a route parameter, so one visit can never both pick up and deliver. */
+const ScannerScreen = ({ navigation, route }) => {
+  const { t } = useTranslation("rider");
+  const { orderId, step } = route.params;
+  const jobQuery = useJob(orderId);
+
+  return (
+    <ScreenFrame title={t(`scan.action.${step}`)} scroll={false}>
+      <QueryBoundary query={jobQuery}>
+        {(job) => (
+          <BatchScanner
+            job={job}
+            step={step}
+            onSaved={() => navigation.popTo("OrderDetail", { orderId })}
+          />
+        )}
+      </QueryBoundary>
+    </ScreenFrame>
+  );
+};
+
+export default ScannerScreen;

@@ -1,0 +1,39 @@
+import { MAX_SCAN_FIX_AGE_MS, hasPosition } from "@labpalam/rules";
+import { device } from "../device/index.js";
+import { getServerNow } from "./serverClock.js";
+
+export const FIX_TIMEOUT_MS = 5000;
+
+/**
+ * `fix.at` comes from the phone's clock or from the GPS clock, and the system does not say which.
+ * The server's clock stands in for the GPS clock, and the clock nearer to `fix.at` gives the age.
+ */
+export function getFixAgeMs(fix) {
+  const ageByPhoneMs = Date.now() - Date.parse(fix.at);
+  const ageByServerMs = getServerNow() - Date.parse(fix.at);
+  return Math.min(Math.abs(ageByPhoneMs), Math.abs(ageByServerMs));
+}
+
+/** Resolves to null when `fixRequest` rejects, times out or gives no usable position. */
+function resolveFix(fixRequest) {
+  return new Promise((resolve) => {
+    const timer = setTimeout(resolve, FIX_TIMEOUT_MS, null);
+    fixRequest
+      .then((fix) => resolve(fix && hasPosition(fix) ? fix : null))
+      .catch(() => resolve(null))
+      .finally(() => clearTimeout(timer));
+  });
+}
+
+async function getRecentFix() {
+  const fix = await resolveFix(device.location.getLastKnownFix());
+  return fix && getFixAgeMs(fix) <= MAX_SCAN_FIX_AGE_MS ? fix : null;
+}
+
+/** Resolves to `{lat, lng}` from a fresh fix, else from a recent one, else to `{}`. */
+export async function getActionPosition() {
+  const fix =
+    (await resolveFix(device.location.getCurrentFix())) ??
+    (await getRecentFix());
+  return fix ? { lat: fix.lat, lng: fix.lng } : {};
+}
