@@ -9,11 +9,19 @@ const PERIOD_UNITS = { day: "day", week: "isoWeek", month: "month" };
 export const toColomboTime = (time) =>
   moment(time).utcOffset(UTC_OFFSET_MINUTES);
 
-/** Returns the Colombo calendar date of `time` as YYYY-MM-DD. */
-export const toColomboDate = (time) => toColomboTime(time).format("YYYY-MM-DD");
+// The next three functions avoid moment, which is too slow for an export's thousands of times.
+const shiftToColombo = (time) =>
+  new Date(new Date(time).getTime() + UTC_OFFSET_MINUTES * MINUTE_MS);
 
-export const getColomboHour = (epochMs) =>
-  new Date(epochMs + UTC_OFFSET_MINUTES * MINUTE_MS).getUTCHours();
+/** Returns the Colombo calendar date of `time` as YYYY-MM-DD. */
+export const toColomboDate = (time) =>
+  shiftToColombo(time).toISOString().slice(0, 10);
+
+/** Returns `time` in Colombo as YYYY-MM-DD HH:mm:ss. */
+export const formatColomboDateTime = (time) =>
+  shiftToColombo(time).toISOString().slice(0, 19).replace("T", " ");
+
+export const getColomboHour = (time) => shiftToColombo(time).getUTCHours();
 
 /** Returns a moment at Colombo midnight for a YYYY-MM-DD date. */
 export const parseColomboDate = (date) =>

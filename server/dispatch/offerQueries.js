@@ -1,0 +1,18 @@
+export const prepareOfferQueries = (database) => ({
+  find: database.prepare("SELECT * FROM offers WHERE id = ? AND riderId = ?"),
+  findLiveByRider: database.prepare(
+    "SELECT * FROM offers WHERE riderId = ? AND status = 'live'",
+  ),
+  findLiveByOrder: database.prepare(
+    "SELECT * FROM offers WHERE orderId = ? AND status = 'live'",
+  ),
+  listOverdue: database.prepare(
+    "SELECT * FROM offers WHERE status = 'live' AND expiresAt <= ?",
+  ),
+  insert: database.prepare(
+    "INSERT INTO offers (id, orderId, riderId, expiresAt) VALUES (@id, @orderId, @riderId, @expiresAt)",
+  ),
+  close: database.prepare(
+    "UPDATE offers SET status = @status, retryAt = @retryAt WHERE id = @id",
+  ),
+});

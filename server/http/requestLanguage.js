@@ -1,0 +1,4 @@
+import { LANGUAGES } from "@labpalam/rules";
+
+export const getRequestLanguage = (request) =>
+  request.acceptsLanguages(...LANGUAGES) || "en";
