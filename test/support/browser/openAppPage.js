@@ -1,3 +1,4 @@
+import { loadDevRoads } from "../../../dev/roads/index.js";
 import { CONTROLS_KEY, TOKEN_KEY } from "../../../dev/standIns/storageKeys.js";
 
 const ACTION_TIMEOUT_MS = 20_000;
@@ -5,6 +6,14 @@ const NAVIGATION_TIMEOUT_MS = 180_000;
 // Chromium logs every refused or failed request, and tests cause both on purpose.
 const NETWORK_LOG_PATTERN =
   /^(Failed to load resource|WebSocket connection to)/;
+
+let devRoadsPromise;
+
+/** Test servers have no dev routes, so the map's background is served from here. */
+async function serveBasemap(route) {
+  devRoadsPromise ??= loadDevRoads();
+  await route.fulfill({ json: (await devRoadsPromise).basemap });
+}
 
 /** Runs in the page before each load. A restart keeps whatever the app has stored since. */
 function seedSessionStorage(entries) {
@@ -36,6 +45,7 @@ export async function openAppPage(browser, appUrl, options) {
   // Metro's sockets are left unconnected, so that saving a file cannot reload a page under test.
   if (process.env.APP_URL)
     await context.routeWebSocket(/\/(hot|message)\b/, () => {});
+  await context.route("**/dev/basemap", serveBasemap);
   await context.addInitScript(seedSessionStorage, {
     [CONTROLS_KEY]: JSON.stringify({ state: controls }),
     ...(token && { [TOKEN_KEY]: token }),

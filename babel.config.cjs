@@ -1,0 +1,8 @@
+module.exports = {
+  // The preset is a dependency of expo, and npm may install it inside that package.
+  presets: [
+    require.resolve("babel-preset-expo", { paths: [require.resolve("expo")] }),
+  ],
+  // Leaves the Paper components that the app does not import out of release bundles.
+  env: { production: { plugins: ["react-native-paper/babel"] } },
+};
