@@ -1,4 +1,4 @@
-import polylineCodec from "@googlemaps/polyline-codec";
+import { LRUCache } from "lru-cache";
 import { getApproximateLeg } from "./estimates/approximateLeg.js";
 import { getVehicleProfile } from "./graph/profiles.js";
 import { createRoadRouter } from "./search/roadRouter.js";
@@ -10,13 +10,13 @@ const MAX_CACHED_LEGS = 20_000;
  * @property {number} meters
  * @property {number} freeFlowSeconds Travel time on empty roads.
  * @property {boolean} approximate True when the leg is derived from the straight line.
- * @property {string} polyline
+ * @property {() => {lat: number, lng: number}[]} listPoints Lazy, because planning needs only times.
  */
 
 /** Returns `findLeg(from, to, vehicle)`, which falls back to the approximate leg and caches both kinds. */
 export function createLegFinder({ roadMap, logger }) {
   const findRoadLeg = roadMap ? createRoadRouter(roadMap) : () => null;
-  const cache = new Map();
+  const cache = new LRUCache({ max: MAX_CACHED_LEGS });
 
   function tryRoadLeg(from, to, profile) {
     try {
@@ -30,19 +30,12 @@ export function createLegFinder({ roadMap, logger }) {
     }
   }
 
-  function computeLeg(from, to, profile) {
-    const { points, ...leg } =
-      tryRoadLeg(from, to, profile) ?? getApproximateLeg(from, to);
-    return { ...leg, polyline: polylineCodec.encode(points) };
-  }
-
   return function findLeg(from, to, vehicle) {
     const profile = getVehicleProfile(vehicle);
     const key = `${profile.name} ${from.lat} ${from.lng} ${to.lat} ${to.lng}`;
     let leg = cache.get(key);
     if (!leg) {
-      leg = computeLeg(from, to, profile);
-      if (cache.size >= MAX_CACHED_LEGS) cache.clear();
+      leg = tryRoadLeg(from, to, profile) ?? getApproximateLeg(from, to);
       cache.set(key, leg);
     }
     return leg;

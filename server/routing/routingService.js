@@ -1,3 +1,4 @@
+import polylineCodec from "@googlemaps/polyline-codec";
 import { createTravelTimeModel } from "./estimates/travelTimeModel.js";
 import { createLegFinder } from "./legFinder.js";
 import { createRunPlanner } from "./planning/runPlanner.js";
@@ -17,7 +18,7 @@ export function createRoutingService({ database, clock, roadMap, logger }) {
       meters: Math.round(leg.meters),
       seconds: Math.round(estimateSeconds(leg)),
       approximate: leg.approximate,
-      polyline: leg.polyline,
+      polyline: polylineCodec.encode(leg.listPoints()),
     };
   }
 

@@ -19,6 +19,6 @@ export function getApproximateLeg(from, to) {
     meters: straightMeters * ROAD_DETOUR_FACTOR,
     freeFlowSeconds: getFreeFlowSeconds(averageSeconds, AVERAGE_TRAFFIC_FACTOR),
     approximate: true,
-    points: [from, to],
+    listPoints: () => [from, to],
   };
 }

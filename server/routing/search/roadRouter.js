@@ -53,7 +53,7 @@ export function createRoadRouter(roadMap) {
         meters: straightMeters,
         freeFlowSeconds,
         approximate: false,
-        points: [from, to],
+        listPoints: () => [from, to],
       };
     }
     const offRoadMeters = path.start.offRoadMeters + path.end.offRoadMeters;
@@ -65,7 +65,7 @@ export function createRoadRouter(roadMap) {
       freeFlowSeconds:
         path.seconds + offRoadMeters / OFF_ROAD_METERS_PER_SECOND,
       approximate: false,
-      points: [from, ...listPathPoints(graph, path), to],
+      listPoints: () => [from, ...listPathPoints(graph, path), to],
     };
   };
 }

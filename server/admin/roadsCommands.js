@@ -1,0 +1,82 @@
+import { mkdirSync } from "node:fs";
+import { createInterface } from "node:readline";
+import cliProgress from "cli-progress";
+import pino from "pino";
+import { systemClock } from "../clock.js";
+import { getDatabasePath, openDatabase } from "../db/connection.js";
+import { getJunctionCount } from "../routing/graph/roadGraph.js";
+import { importRoads } from "../routing/import/roadImport.js";
+import { loadRoadMap } from "../routing/roadMapFile.js";
+import { parseRouteRequest } from "../routing/routeRequest.js";
+import { createRoutingService } from "../routing/routingService.js";
+
+function getDataDirectory() {
+  if (!process.env.DATA_DIR) throw new Error("DATA_DIR is not set.");
+  mkdirSync(process.env.DATA_DIR, { recursive: true, mode: 0o700 });
+  return process.env.DATA_DIR;
+}
+
+async function runImport(extractPath) {
+  const dataDirectory = getDataDirectory();
+  const progressBar = new cliProgress.SingleBar({
+    format: "[{bar}] {percentage}% {stage}",
+    noTTYOutput: true,
+  });
+  progressBar.start(1, 0, { stage: "Starting" });
+  const { graph } = await importRoads({
+    extractPath,
+    dataDirectory,
+    onProgress: (fraction, stage) => progressBar.update(fraction, { stage }),
+  }).finally(() => progressBar.stop());
+
+  const kilometers = Math.round(
+    graph.edgeMeters.reduce((sum, meters) => sum + meters, 0) / 1000,
+  );
+  console.log(
+    `Imported ${getJunctionCount(graph)} junctions and ${kilometers} km of road. Restart the server to use them.`,
+  );
+}
+
+/** Writes one line for each request, so that output and input stay aligned when a request is invalid. */
+async function runRoute() {
+  const dataDirectory = getDataDirectory();
+  const database = openDatabase(getDatabasePath(dataDirectory));
+  const routing = createRoutingService({
+    database,
+    clock: systemClock,
+    roadMap: loadRoadMap(dataDirectory),
+    logger: pino(process.stderr),
+  });
+  let lineNumber = 0;
+  for await (const line of createInterface({
+    input: process.stdin,
+    crlfDelay: Infinity,
+  })) {
+    lineNumber++;
+    if (line.trim() === "") continue;
+    const { request, error } = parseRouteRequest(line);
+    if (error) {
+      console.error(`Line ${lineNumber}: ${error}`);
+      process.exitCode = 1;
+    }
+    console.log(JSON.stringify(error ? { error } : routing.findRoute(request)));
+  }
+  database.close();
+}
+
+export function registerRoadsCommands(program) {
+  const roads = program
+    .command("roads")
+    .description("import and query the road map");
+  roads
+    .command("import")
+    .description("replace the road map with an OpenStreetMap extract")
+    .argument("<file>", "an .osm.pbf file")
+    .action(runImport);
+  roads
+    .command("route")
+    .description(
+      'answer each JSON line of stdin: {"from":{lat,lng},"to":{lat,lng},"at"?,"vehicle"?}',
+    )
+    .action(runRoute);
+}

@@ -1,0 +1,42 @@
+import { pointSchema, timeSchema, VEHICLES } from "@labpalam/rules";
+import { z } from "zod";
+
+// The minimum rejects a time in seconds, which would otherwise be read as January 1970.
+const epochMillisecondsSchema = z.int().min(1e12).max(1e13);
+
+const routeRequestSchema = z.object({
+  from: pointSchema,
+  to: pointSchema,
+  at: z.union([timeSchema, epochMillisecondsSchema]).optional(),
+  vehicle: z.enum(VEHICLES).default("motorbike"),
+});
+
+const EXPECTED_POINT =
+  "an object with a numeric lat (-90 to 90) and lng (-180 to 180)";
+const EXPECTED_VALUES = {
+  from: EXPECTED_POINT,
+  to: EXPECTED_POINT,
+  at: "an ISO 8601 time with a UTC offset, or epoch milliseconds",
+  vehicle: `one of ${VEHICLES.join(", ")}`,
+};
+
+function describeIssue({ path: [field] }) {
+  return field
+    ? `${field} must be ${EXPECTED_VALUES[field]}.`
+    : "The request must be a JSON object.";
+}
+
+/** Parses one input line of `roads route` to `{request}`, or to `{error}` with a message for the operator. */
+export function parseRouteRequest(line) {
+  let json;
+  try {
+    // trim() also removes the byte order mark that some editors put before the first line.
+    json = JSON.parse(line.trim());
+  } catch (error) {
+    return { error: `Invalid JSON: ${error.message}.` };
+  }
+  const { data, error } = routeRequestSchema.safeParse(json);
+  return error
+    ? { error: [...new Set(error.issues.map(describeIssue))].join(" ") }
+    : { request: data };
+}
