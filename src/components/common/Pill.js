@@ -4,13 +4,18 @@ import { SPACING } from "../../constant/theme.js";
 import AppText from "./AppText.js";
 import Icon from "./Icon.js";
 
-const Pill = ({ label, tone = "grey", icon }) => {
+const Pill = ({ label, tone = "grey", icon, large }) => {
   const { tones } = useTheme();
 
   return (
     <View style={[styles.pill, { backgroundColor: tones[tone].tint }]}>
-      {icon && <Icon name={icon} size={14} tone={tone} />}
-      <AppText variant="caption" bold tone={tone} style={styles.label}>
+      {icon && <Icon name={icon} size={large ? 18 : 14} tone={tone} />}
+      <AppText
+        variant={large ? "body" : "caption"}
+        bold
+        tone={tone}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>
@@ -26,7 +31,7 @@ const styles = StyleSheet.create({
     gap: SPACING.tiny,
     paddingHorizontal: 10,
     paddingVertical: SPACING.tiny,
-    borderRadius: 13,
+    borderRadius: SPACING.large,
   },
   label: { flexShrink: 1 },
 });
