@@ -8,7 +8,7 @@ import { SPACING } from "../../constant/theme.js";
 import Pill from "../common/Pill.js";
 
 /** `order` may also be an offer. Renders nothing when there is nothing to flag. */
-const OrderFlags = ({ order: { priority, tempSensitive } }) => {
+const OrderFlags = ({ order: { priority, tempSensitive }, large }) => {
   const { t } = useTranslation("orders");
   const isRoutine = priority === "routine";
   if (isRoutine && !tempSensitive) return null;
@@ -17,12 +17,17 @@ const OrderFlags = ({ order: { priority, tempSensitive } }) => {
     <View style={styles.flags}>
       {!isRoutine && (
         <Pill
+          large={large}
           label={t(`priorities.${priority}`)}
           {...PRIORITY_APPEARANCE[priority]}
         />
       )}
       {tempSensitive && (
-        <Pill label={t("tempSensitive")} {...TEMPERATURE_APPEARANCE} />
+        <Pill
+          large={large}
+          label={t("tempSensitive")}
+          {...TEMPERATURE_APPEARANCE}
+        />
       )}
     </View>
   );
