@@ -19,16 +19,14 @@ export function useBatchScan({ job, step, onSaved }) {
       if (!isSaved && matchesBatchCheck(code, job.batchCheck))
         isLocked.current = false;
       device.alerts.playHaptic(isSaved ? "success" : "error");
+      if (isSaved) onSaved();
     },
   });
 
   const submitCode = (code, { typed }) => {
     if (isLocked.current) return;
     isLocked.current = matchesBatchCheck(code, job.batchCheck);
-    mutation.mutate(
-      { code, typed },
-      { onSuccess: (refusal) => refusal === null && onSaved() },
-    );
+    mutation.mutate({ code, typed });
   };
 
   return {

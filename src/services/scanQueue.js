@@ -111,5 +111,5 @@ export function createScanQueue({ storage, storageKey, sendEntry, onRefusal }) {
     replayEntries();
   }
 
-  return { store, addEntry, removeEntry, replayEntries };
+  return { store, loadEntries, addEntry, removeEntry, replayEntries };
 }

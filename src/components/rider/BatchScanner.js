@@ -7,16 +7,15 @@ import CodeScanner from "../scanner/CodeScanner.js";
 const BARCODE_TYPES = ["qr"];
 const POSITION_REFUSAL_CODES = ["too_far", "position_required"];
 
-const BatchScanner = ({ job, step, onSaved }) => {
+const BatchScanner = ({ job, step }) => {
   const { t } = useTranslation("rider");
-
-  const handleSaved = () => {
-    showToast({ title: t(`scan.saved.${step}`, { number: job.number }) });
-    onSaved();
-  };
-
   const { submitCode, retryScan, isPending, refusal, isSaveFailed } =
-    useBatchScan({ job, step, onSaved: handleSaved });
+    useBatchScan({
+      job,
+      step,
+      onSaved: () =>
+        showToast({ title: t(`scan.saved.${step}`, { number: job.number }) }),
+    });
   const retryAction = {
     label: t("common:retry"),
     icon: "refresh-outline",

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { Divider } from "react-native-paper";
 import Card from "../common/Card.js";
 import IconRow from "../common/IconRow.js";
-import OrderFlags from "../orders/OrderFlags.js";
 import StopHeading from "./StopHeading.js";
 
 const NextStopCard = ({ stop }) => {
@@ -16,7 +15,6 @@ const NextStopCard = ({ stop }) => {
       onPress={() => navigation.navigate("OrderDetail", { orderId: job.id })}
     >
       <StopHeading stop={stop} />
-      <OrderFlags order={job} />
       <Divider />
       <IconRow icon="flask-outline">{`${t("orderNumber", { number: job.number })} · ${t("sampleCount", { count: job.sampleCount })}`}</IconRow>
     </Card>

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
+import { STEP_APPEARANCE } from "../../constant/stepAppearance.js";
 import { formatDistance } from "../../utils/formatNumber.js";
 import { formatSampleSummary } from "../../utils/formatSamples.js";
 import Card from "../common/Card.js";
-import JobFlags from "./JobFlags.js";
+import OrderFlags from "../orders/OrderFlags.js";
 import LabelledRow from "./LabelledRow.js";
 import OfferCountdown from "./OfferCountdown.js";
-import { STEP_APPEARANCE } from "../../constant/stepAppearance.js";
 
 const OfferCard = ({ offer }) => {
   const { t } = useTranslation("rider");
@@ -13,7 +13,7 @@ const OfferCard = ({ offer }) => {
   return (
     <Card role="group" aria-label={t("offer.title")}>
       <OfferCountdown expiresAt={offer.expiresAt} />
-      <JobFlags job={offer} />
+      <OrderFlags large order={offer} />
       <LabelledRow
         {...STEP_APPEARANCE.pickup}
         label={t("offer.pickup", {

@@ -5,10 +5,9 @@ import { Divider } from "react-native-paper";
 import { STEP_APPEARANCE } from "../../constant/stepAppearance.js";
 import { SPACING } from "../../constant/theme.js";
 import { formatRecentTime } from "../../utils/formatDate.js";
-import AppText from "../common/AppText.js";
 import Card from "../common/Card.js";
 import IconRow from "../common/IconRow.js";
-import StatusPill from "../orders/StatusPill.js";
+import OrderHeading from "../orders/OrderHeading.js";
 
 const RecentJobCard = ({ job }) => {
   const { t } = useTranslation("rider");
@@ -18,12 +17,7 @@ const RecentJobCard = ({ job }) => {
     <Card
       onPress={() => navigation.navigate("OrderDetail", { orderId: job.id })}
     >
-      <View style={styles.heading}>
-        <AppText bold>
-          {t("orders:orderNumber", { number: job.number })}
-        </AppText>
-        <StatusPill status={job.status} />
-      </View>
+      <OrderHeading order={job} />
       <Divider />
       <View style={styles.rows}>
         <IconRow icon={STEP_APPEARANCE.pickup.icon}>{job.center.name}</IconRow>
@@ -44,12 +38,6 @@ const RecentJobCard = ({ job }) => {
 };
 
 const styles = StyleSheet.create({
-  heading: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "space-between",
-    gap: SPACING.small,
-  },
   rows: { gap: SPACING.small },
 });
 

@@ -5,25 +5,29 @@ import { SPACING } from "../../constant/theme.js";
 import { formatTime } from "../../utils/formatDate.js";
 import AppText from "../common/AppText.js";
 import Pill from "../common/Pill.js";
+import OrderFlags from "../orders/OrderFlags.js";
 
-const StopHeading = ({ stop: { step, destination, expectedAt } }) => {
+const StopHeading = ({ stop: { job, step, destination, expectedAt } }) => {
   const { t } = useTranslation("rider");
 
   return (
-    <View>
-      <View style={styles.topRow}>
-        <Pill label={t(`run.steps.${step}`)} {...STEP_APPEARANCE[step]} />
-        {expectedAt !== null && (
-          <AppText variant="secondary" muted>
-            {t("run.expectedAt", { time: formatTime(expectedAt) })}
-          </AppText>
+    <>
+      <View>
+        <View style={styles.topRow}>
+          <Pill label={t(`run.steps.${step}`)} {...STEP_APPEARANCE[step]} />
+          {expectedAt !== null && (
+            <AppText variant="secondary" muted>
+              {t("run.expectedAt", { time: formatTime(expectedAt) })}
+            </AppText>
+          )}
+        </View>
+        <AppText variant="title">{destination.name}</AppText>
+        {Boolean(destination.address) && (
+          <AppText muted>{destination.address}</AppText>
         )}
       </View>
-      <AppText variant="title">{destination.name}</AppText>
-      {Boolean(destination.address) && (
-        <AppText muted>{destination.address}</AppText>
-      )}
-    </View>
+      <OrderFlags large order={job} />
+    </>
   );
 };
 

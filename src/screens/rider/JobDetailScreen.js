@@ -8,7 +8,6 @@ import Section from "../../components/common/Section.js";
 import SampleLineList from "../../components/orders/SampleLineList.js";
 import StatusTimeline from "../../components/orders/StatusTimeline.js";
 import DestinationCard from "../../components/rider/DestinationCard.js";
-import JobFlags from "../../components/rider/JobFlags.js";
 import JobOutcomeCard from "../../components/rider/JobOutcomeCard.js";
 import JobRouteCard from "../../components/rider/JobRouteCard.js";
 import OfferShortcut from "../../components/rider/OfferShortcut.js";
@@ -52,7 +51,6 @@ const JobDetailScreen = ({ navigation, route }) => {
           <>
             {!isTrackedStatus(job.status) && <JobOutcomeCard job={job} />}
             <QueueNotices orderId={orderId} />
-            {step && <JobFlags job={job} />}
             {step && <DestinationCard job={job} step={step} />}
             <JobRouteCard job={job} />
             <Section

@@ -1,3 +1,5 @@
+import { getNextScanStep } from "@labpalam/rules";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import QueryBoundary from "../../components/common/QueryBoundary.js";
 import ScreenFrame from "../../components/common/ScreenFrame.js";
@@ -9,17 +11,18 @@ const ScannerScreen = ({ navigation, route }) => {
   const { t } = useTranslation("rider");
   const { orderId, step } = route.params;
   const jobQuery = useJob(orderId);
+  const isStepOver =
+    jobQuery.data !== undefined && getNextScanStep(jobQuery.data) !== step;
+
+  // A saved scan ends the step, and so does a cancellation.
+  useEffect(() => {
+    if (isStepOver && navigation.isFocused()) navigation.goBack();
+  }, [isStepOver, navigation]);
 
   return (
     <ScreenFrame title={t(`scan.action.${step}`)} scroll={false}>
       <QueryBoundary query={jobQuery}>
-        {(job) => (
-          <BatchScanner
-            job={job}
-            step={step}
-            onSaved={() => navigation.popTo("OrderDetail", { orderId })}
-          />
-        )}
+        {(job) => <BatchScanner job={job} step={step} />}
       </QueryBoundary>
     </ScreenFrame>
   );
