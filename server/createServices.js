@@ -17,7 +17,9 @@ import { createCreationService } from "./orders/creationService.js";
 import { createHistoryService } from "./orders/historyService.js";
 import { createLifecycleService } from "./orders/lifecycleService.js";
 import { createOrderService } from "./orders/orderService.js";
+import { createReceiptService } from "./orders/receiptService.js";
 import { createRiderActionService } from "./orders/riderActionService.js";
+import { createStaffService } from "./portal/staff/staffService.js";
 import { createReportService } from "./reports/reportService.js";
 import { createRoutingService } from "./routing/routingService.js";
 import { createEstimateService } from "./tracking/estimateService.js";
@@ -36,6 +38,7 @@ export const createDirectoryServices = (dependencies) => {
   services.accounts = createAccountService(services);
   services.centers = createCenterService(services);
   services.riders = createRiderService(services);
+  services.staff = createStaffService(services);
   return services;
 };
 
@@ -53,6 +56,7 @@ export const createServices = (dependencies) => {
   services.orderCreation = createCreationService(services);
   services.centerActions = createCenterActionService(services);
   services.riderActions = createRiderActionService(services);
+  services.receipts = createReceiptService(services);
   services.history = createHistoryService(services);
 
   services.offers = createOfferService(services);
