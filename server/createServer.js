@@ -1,8 +1,10 @@
 import { once } from "node:events";
-import http from "node:http";
 import { createRoutes } from "./createRoutes.js";
 import { createServices } from "./createServices.js";
+import { GUARD_LIMITS } from "./guardLimits.js";
 import { createApp } from "./http/createApp.js";
+import { closeHttpServer, createHttpServer } from "./http/httpServer.js";
+import { createOpenApiRoute } from "./http/openApi.js";
 import { publishEvents } from "./realtime/publishEvents.js";
 import { createSocketServer } from "./realtime/socketServer.js";
 import { startScheduledJobs } from "./scheduledJobs.js";
@@ -23,6 +25,7 @@ import { startScheduledJobs } from "./scheduledJobs.js";
  * @param {object | null} dependencies.roadMap
  * @param {import("express").Handler[]} [dependencies.middleware] Mounted before every route.
  * @param {boolean | number | string} [dependencies.trustProxy] Express's "trust proxy" setting.
+ * @param {typeof GUARD_LIMITS} [dependencies.limits]
  */
 export const createServer = (dependencies) => {
   const {
@@ -31,17 +34,21 @@ export const createServer = (dependencies) => {
     logger,
     middleware = [],
     trustProxy = false,
+    limits = GUARD_LIMITS,
   } = dependencies;
   const services = createServices(dependencies);
-  const routes = createRoutes(services);
-  const httpServer = http.createServer(
-    createApp({ routes, services, logger, middleware, trustProxy }),
+  const apiRoutes = createRoutes(services);
+  const routes = [...apiRoutes, createOpenApiRoute(apiRoutes)];
+  const httpServer = createHttpServer(
+    createApp({ routes, services, logger, middleware, trustProxy, limits }),
+    limits,
   );
   const socketServer = createSocketServer({
     httpServer,
     clock: socketClock,
     logger,
     sessions: services.sessions,
+    limits,
   });
   publishEvents(services, socketServer);
   const stopScheduledJobs = startScheduledJobs(services);
@@ -52,13 +59,12 @@ export const createServer = (dependencies) => {
     return httpServer.address().port;
   };
 
-  const close = async () => {
+  /** Requests in flight get `gracePeriodMs` to finish. */
+  const close = async ({ gracePeriodMs = 0 } = {}) => {
     stopScheduledJobs();
     services.outbox.stop();
     socketServer.close();
-    httpServer.close();
-    httpServer.closeAllConnections();
-    await once(httpServer, "close");
+    await closeHttpServer(httpServer, gracePeriodMs);
   };
 
   return { services, routes, listen, close };

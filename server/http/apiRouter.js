@@ -1,8 +1,9 @@
+import compression from "compression";
 import express from "express";
 import { Refusal } from "../Refusal.js";
+import { createAccountLimiter, createAddressLimiter } from "./rateLimiters.js";
 import { getRequestLanguage } from "./requestLanguage.js";
-
-const MAX_BODY_SIZE = "256kb";
+import { logFailuresOnly } from "./requestLogger.js";
 
 /**
  * @typedef {object} Route
@@ -12,6 +13,7 @@ const MAX_BODY_SIZE = "256kb";
  * @property {"public"|"signedIn"|"registered"|"center"|"rider"} access
  * @property {import("zod").ZodType} [body]
  * @property {import("zod").ZodType} [query]
+ * @property {boolean} [isHighFrequency] Its replies are not compressed, and only its failures are logged.
  * @property {(input: {user, params, body, query, language, response}) => unknown} handle Returns
  *   the JSON reply, or undefined for 204. A streaming route writes to `response` itself.
  */
@@ -22,7 +24,6 @@ const hasAccess = (user, access) =>
   (access === "registered" && user.role !== null);
 
 const createAuthorizer = (access, sessions) => (request, _response, next) => {
-  if (access === "public") return next();
   const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
   request.user = token && sessions.authenticate(token);
   if (!request.user) throw new Refusal("unauthenticated");
@@ -39,7 +40,10 @@ const createHandler = (route) => async (request, response) => {
     params: request.params,
     body: route.body?.parse(request.body ?? {}),
     query: route.query?.parse(omitEmptyValues(request.query)),
-    language: getRequestLanguage(request),
+    // A getter, so that only the routes that use it pay for parsing the header.
+    get language() {
+      return getRequestLanguage(request);
+    },
     response,
   });
   if (response.headersSent) return;
@@ -47,14 +51,22 @@ const createHandler = (route) => async (request, response) => {
   else response.json(reply);
 };
 
-/** @param {Route[]} routes */
-export const createApiRouter = (routes, sessions) => {
+/** @param {{routes: Route[], sessions, limits}} options */
+export const createApiRouter = ({ routes, sessions, limits }) => {
   const router = express.Router();
-  const parseJsonBody = express.json({ limit: MAX_BODY_SIZE });
+  const compressReply = compression();
+  const parseJsonBody = express.json({ limit: limits.maxBodyBytes });
+  const limitByAccount = createAccountLimiter(limits.requestsPerAccount);
+  const createGuards = (access) =>
+    access === "public"
+      ? createAddressLimiter(limits.publicRequestsPerAddress)
+      : [createAuthorizer(access, sessions), limitByAccount];
+
   for (const route of routes) {
     router[route.method](
       route.path,
-      createAuthorizer(route.access, sessions),
+      route.isHighFrequency ? logFailuresOnly : compressReply,
+      createGuards(route.access),
       parseJsonBody,
       createHandler(route),
     );

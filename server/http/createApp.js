@@ -1,8 +1,16 @@
 import express from "express";
-import helmet from "helmet";
+import { getSchemaVersion } from "../db/migrate.js";
 import { Refusal } from "../Refusal.js";
 import { createApiRouter } from "./apiRouter.js";
 import { createErrorHandler } from "./errorHandler.js";
+import { createRequestLogger } from "./requestLogger.js";
+
+/** Riders pay for each header 4,320 times a shift, so the headers for browsers are the portal's alone. */
+const setDefaultHeaders = (_request, response, next) => {
+  response.setHeader("Cache-Control", "no-store");
+  response.setHeader("X-Content-Type-Options", "nosniff");
+  next();
+};
 
 export const createApp = ({
   routes,
@@ -10,14 +18,25 @@ export const createApp = ({
   logger,
   middleware,
   trustProxy,
+  limits,
 }) => {
   const app = express();
+  const logRequest = createRequestLogger(logger);
   app.set("trust proxy", trustProxy);
-  app.set("etag", false);
-  for (const handler of middleware) app.use(handler);
-  app.use(helmet());
-  app.get("/health", (_request, response) => response.json({ status: "ok" }));
-  app.use("/api", createApiRouter(routes, services.sessions));
+  app.disable("etag");
+  app.disable("x-powered-by");
+  app.use(...middleware, setDefaultHeaders);
+  app.use(
+    "/api",
+    logRequest,
+    createApiRouter({ routes, sessions: services.sessions, limits }),
+  );
+  app.get("/health", (_request, response) =>
+    response.json({
+      status: "ok",
+      schemaVersion: getSchemaVersion(services.database),
+    }),
+  );
   app.use(() => {
     throw new Refusal("not_found");
   });

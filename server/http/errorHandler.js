@@ -1,5 +1,6 @@
 import { getFieldErrors } from "@labpalam/rules";
 import { ZodError } from "zod";
+import { GUARD_LIMITS } from "../guardLimits.js";
 import { Refusal } from "../Refusal.js";
 import { getTranslator } from "../translations.js";
 import { getRequestLanguage } from "./requestLanguage.js";
@@ -33,7 +34,10 @@ export const describeError = (error, t) => {
   const message = t(`errors:${code}`, { ...details });
   const fields =
     error instanceof ZodError
-      ? getFieldErrors(error, t)
+      ? getFieldErrors(
+          { issues: error.issues.slice(0, GUARD_LIMITS.maxFieldErrors) },
+          t,
+        )
       : field && { [field]: message };
   return {
     status: STATUS_BY_CODE[code] ?? 422,
@@ -50,6 +54,7 @@ export const createErrorHandler =
       error,
       getTranslator(getRequestLanguage(request)),
     );
+    response.locals.errorCode = description.code;
     if (status === 500) logger.error({ err: error }, "Request failed");
     // A truncated stream must not look complete to the client.
     if (response.headersSent) response.destroy();

@@ -1,43 +1,31 @@
-import { MINUTE_MS, SECOND_MS } from "@labpalam/rules";
 import { WebSocketServer } from "ws";
-import { z } from "zod";
+import { addToBoundedSet, createSocketGuards } from "./socketGuards.js";
+import {
+  CLOSE_CODES,
+  dropSocket,
+  parseMessage,
+  SOCKET_PATH,
+} from "./socketProtocol.js";
 
-const MAX_MESSAGE_BYTES = 1024;
-const MAX_BUFFERED_BYTES = 1024 * 1024;
-const AUTH_TIMEOUT_MS = 10 * SECOND_MS;
-const HEARTBEAT_INTERVAL_MS = MINUTE_MS;
-const CLOSE_CODES = {
-  serverStopping: 1001,
-  invalidMessage: 1008,
-  serverFault: 1011,
-  badToken: 4401,
-  authTimeout: 4408,
-};
-
-const messageSchema = z.discriminatedUnion("type", [
-  z.object({ type: z.literal("auth"), token: z.string() }),
-  z.object({ type: z.literal("ping") }),
-]);
-
-const parseMessage = (data) => {
-  try {
-    return messageSchema.parse(JSON.parse(data));
-  } catch {
-    return null;
-  }
-};
-
-/** Authenticates WebSockets at /api/realtime and sends events to all sockets of a user. */
-export const createSocketServer = ({ httpServer, clock, logger, sessions }) => {
+/** Authenticates WebSockets and sends events to all sockets of a user. */
+export const createSocketServer = ({
+  httpServer,
+  clock,
+  logger,
+  sessions,
+  limits,
+}) => {
   const webSocketServer = new WebSocketServer({
     noServer: true,
-    path: "/api/realtime",
-    maxPayload: MAX_MESSAGE_BYTES,
+    path: SOCKET_PATH,
+    maxPayload: limits.maxSocketMessageBytes,
   });
+  const guards = createSocketGuards({ clock, limits });
   const socketsByUserId = new Map();
 
   const sendMessage = (socket, message) => {
-    if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
+    if (socket.bufferedAmount > limits.maxSocketBufferedBytes)
+      socket.terminate();
     else socket.send(JSON.stringify(message));
   };
 
@@ -45,11 +33,13 @@ export const createSocketServer = ({ httpServer, clock, logger, sessions }) => {
     const user = sessions.authenticate(token);
     if (!user) return socket.close(CLOSE_CODES.badToken, "Invalid token");
     socket.user = user;
+    guards.markAuthenticated(socket);
     const userSockets = socketsByUserId.get(user.id) ?? new Set();
-    socketsByUserId.set(user.id, userSockets.add(socket));
+    socketsByUserId.set(user.id, userSockets);
+    addToBoundedSet(userSockets, socket, limits.maxSocketsPerAccount);
     socket.once("close", () => {
-      userSockets.delete(socket);
-      if (userSockets.size === 0) socketsByUserId.delete(user.id);
+      if (userSockets.delete(socket) && userSockets.size === 0)
+        socketsByUserId.delete(user.id);
     });
     sendMessage(socket, { type: "ready" });
   };
@@ -67,16 +57,11 @@ export const createSocketServer = ({ httpServer, clock, logger, sessions }) => {
   };
 
   const acceptSocket = (socket) => {
-    const authTimer = clock.setTimeout(() => {
-      if (!socket.user)
-        socket.close(CLOSE_CODES.authTimeout, "No auth message in time");
-    }, AUTH_TIMEOUT_MS);
-    socket.once("close", () => clock.clearTimeout(authTimer));
+    guards.guardSocket(socket);
     // ws closes the socket itself after a protocol error.
     socket.on("error", (error) =>
       logger.debug({ errorCode: error.code }, "Socket protocol error"),
     );
-    socket.on("pong", () => (socket.isAwaitingPong = false));
     socket.on("message", (data) => {
       try {
         handleMessage(socket, parseMessage(data));
@@ -90,14 +75,6 @@ export const createSocketServer = ({ httpServer, clock, logger, sessions }) => {
   httpServer.on("upgrade", (request, connection, head) =>
     webSocketServer.handleUpgrade(request, connection, head, acceptSocket),
   );
-
-  const heartbeatTimer = clock.setInterval(() => {
-    for (const socket of webSocketServer.clients) {
-      if (socket.isAwaitingPong) socket.terminate();
-      else socket.ping();
-      socket.isAwaitingPong = true;
-    }
-  }, HEARTBEAT_INTERVAL_MS);
 
   /** `getData` is called only if the user has a socket. */
   const sendEvent = (userId, type, getData) => {
@@ -115,12 +92,9 @@ export const createSocketServer = ({ httpServer, clock, logger, sessions }) => {
   };
 
   const close = () => {
-    clock.clearInterval(heartbeatTimer);
     webSocketServer.close();
-    for (const socket of webSocketServer.clients) {
-      socket.close(CLOSE_CODES.serverStopping);
-      socket.terminate();
-    }
+    for (const socket of webSocketServer.clients)
+      dropSocket(socket, CLOSE_CODES.serverStopping);
   };
 
   return { sendEvent, closeSessionSockets, close };
