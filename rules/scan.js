@@ -13,8 +13,8 @@ export const hasPosition = (scan) =>
 
 const checkDeliveryPosition = (hospital, scan) => {
   if (!hasPosition(scan)) return { code: "position_required" };
-  // Rounded before the comparison, so that a refusal never reports a distance of 200 m.
-  const distanceMeters = Math.round(getDistanceMeters(scan, hospital));
+  // Rounded up, less a millimetre of floating-point error, so that a refusal never reports 200 m.
+  const distanceMeters = Math.ceil(getDistanceMeters(scan, hospital) - 0.001);
   return distanceMeters > DELIVERY_RADIUS_METERS
     ? { code: "too_far", details: { distanceMeters } }
     : null;

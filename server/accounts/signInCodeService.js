@@ -43,16 +43,23 @@ export const createSignInCodeService = ({
     return code;
   };
 
-  const sendCode = async ({ audience, login, language }) => {
-    const channel = getLoginChannel(login);
-    if (!channels.isAvailable(channel))
-      throw new Refusal("sms_unavailable", { field: "login" });
-    const code = issueCode({ audience, login });
+  /** Resolves to whether the sender accepted the message. */
+  const deliverCode = ({ login, code, language }) => {
     const t = getTranslator(language);
-    const isSent = await channels.send(channel, {
+    return channels.send(getLoginChannel(login), {
       login,
       title: t("messages:signIn.title", { code }),
       body: t("messages:signIn.body", { code }),
+    });
+  };
+
+  const sendCode = async ({ audience, login, language }) => {
+    if (!channels.isAvailable(getLoginChannel(login)))
+      throw new Refusal("sms_unavailable", { field: "login" });
+    const isSent = await deliverCode({
+      login,
+      code: issueCode({ audience, login }),
+      language,
     });
     if (!isSent) throw new Refusal("code_not_sent");
   };
@@ -80,5 +87,5 @@ export const createSignInCodeService = ({
   const purgeExpiredCodes = () =>
     queries.deleteBefore.run(clock.now() - DAY_MS);
 
-  return { issueCode, sendCode, redeemCode, purgeExpiredCodes };
+  return { issueCode, deliverCode, sendCode, redeemCode, purgeExpiredCodes };
 };

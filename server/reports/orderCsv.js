@@ -1,6 +1,7 @@
 import {
   countSamples,
   formatColomboDateTime,
+  listRejections,
   MINUTE_MS,
 } from "@labpalam/rules";
 import { stringify } from "csv-stringify/sync";
@@ -25,14 +26,12 @@ const getPickupMinutes = ({ createdAt, pickedUpAt }) =>
 
 const formatRejections = ({ lines, receipt }) =>
   receipt?.details.lines
-    .filter(({ rejectedCount }) => rejectedCount > 0)
-    .map(
-      ({ lineId, rejectedCount, reason }) =>
-        `${formatSample(
-          lines.find((line) => line.id === lineId),
-          rejectedCount,
-        )}: ${reason}`,
-    )
+    .flatMap((receiptLine) => {
+      const line = lines.find(({ id }) => id === receiptLine.lineId);
+      return listRejections(line, receiptLine).map(
+        ({ count, reason }) => `${formatSample(line, count)}: ${reason}`,
+      );
+    })
     .join("; ");
 
 // Each column's value, from `{order, lines, receipt}`. A batch code is a secret and is never exported.

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { MINUTE_MS } from "@labpalam/rules";
+import { startScenario } from "./testServer.js";
 
 // Each function drives a new order through the public API and resolves to the center's view of it.
 // `rider` must be the only eligible rider, or the nearest.
@@ -48,3 +49,9 @@ export const createDeliveredOrder = async (
     "delivery",
     tripMinutes,
   );
+
+/** Starts a scenario, and adds the `order` that `createOrder(scenario)` produces. */
+export const startWithOrder = async (testContext, createOrder) => {
+  const scenario = await startScenario(testContext);
+  return { ...scenario, order: await createOrder(scenario) };
+};
