@@ -1,29 +1,24 @@
-import { StyleSheet, View } from "react-native";
+import { useState } from "react";
+import DevPanel from "./panel/DevPanel.js";
+import "./preview.css";
 
-// The app runs in an iframe so that its window, dialogs and breakpoints are those of a phone.
-const FRAME_STYLE = {
-  width: 390,
-  height: "min(844px, 100vh - 52px)",
-  border: "10px solid #10161d",
-  borderRadius: 32,
-  boxShadow: "0 12px 40px #10161d55",
+// Read once: the panel edits the address, and a changed src would reload the app.
+const APP_URL = window.location.href;
+
+/** The app runs in an iframe so that its window, dialogs and breakpoints are those of a phone. */
+const DesktopPreview = () => {
+  const [phone, setPhone] = useState();
+
+  return (
+    <div className="desktop-preview">
+      <iframe
+        title="LabPalam"
+        src={APP_URL}
+        onLoad={({ target }) => setPhone(target.contentWindow.phoneHandle)}
+      />
+      <div className="preview-side">{phone && <DevPanel phone={phone} />}</div>
+    </div>
+  );
 };
 
-const DesktopPreview = () => (
-  <View style={styles.page}>
-    <iframe title="LabPalam" src={window.location.href} style={FRAME_STYLE} />
-  </View>
-);
-
 export default DesktopPreview;
-
-const styles = StyleSheet.create({
-  page: {
-    flex: 1,
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "center",
-    gap: 32,
-    backgroundColor: "#dde4ec",
-  },
-});

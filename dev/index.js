@@ -3,6 +3,8 @@ import { registerRootComponent } from "expo";
 import App from "../App.js";
 import { handleLocationFixes } from "../src/services/pingService.js";
 import DesktopPreview from "./DesktopPreview.js";
+import { createPhoneHandle } from "./panel/createPhoneHandle.js";
+import PhonePreview from "./PhonePreview.js";
 import { installStandIns } from "./standIns/index.js";
 import { defineLocationTask } from "./standIns/location.js";
 
@@ -13,5 +15,7 @@ if (window.innerWidth >= DESKTOP_MIN_WIDTH) {
 } else {
   installStandIns();
   defineLocationTask(handleLocationFixes);
-  registerRootComponent(App);
+  window.phoneHandle = createPhoneHandle();
+  // Inside DesktopPreview's iframe, the panel belongs to the outer page.
+  registerRootComponent(window.frameElement ? App : PhonePreview);
 }
