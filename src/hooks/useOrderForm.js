@@ -1,29 +1,36 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { orderSchema } from "@labpalam/rules";
 import { useNavigation } from "@react-navigation/native";
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
 import { device } from "../device/index.js";
 import { storeOrder } from "../services/orderCache.js";
 import { createOrder } from "../services/orderService.js";
-import { clearDraft, saveDraft } from "../stores/draftStore.js";
+import { clearDraft, getDraft, saveDraft } from "../stores/draftStore.js";
 import { showToast } from "../stores/toastStore.js";
+import { isAwaitingPickup } from "../utils/orderProgress.js";
 import { useFormSubmit } from "./useFormSubmit.js";
 
 /** The order form. Every edit is saved as the draft, which is sent only by `submit`. */
 export function useOrderForm({ initialDraft, onInvalid }) {
+  const { t } = useTranslation("orders");
   const navigation = useNavigation();
   const form = useForm({
     resolver: zodResolver(orderSchema),
     defaultValues: initialDraft,
   });
+  // A keyboard can commit its last word while the screen closes, which must not revive the draft.
+  const isCreated = useRef(false);
 
   // Unlike watch, subscribe does not re-render the whole form on each keystroke.
   useEffect(
     () =>
       form.subscribe({
         formState: { values: true },
-        callback: ({ values }) => saveDraft(values),
+        callback: ({ values }) => {
+          if (!isCreated.current) saveDraft(values);
+        },
       }),
     [form],
   );
@@ -39,18 +46,32 @@ export function useOrderForm({ initialDraft, onInvalid }) {
     if (navigation.isFocused()) navigation.replace("OrderDetail", { orderId });
   };
 
-  const handleCreated = async (order) => {
+  // An earlier request succeeded but its reply was lost. The values stay as a separate order's draft.
+  const showEarlierOrder = (orderId) => {
+    form.setValue("requestId", device.createUuid());
+    showToast({
+      tone: "amber",
+      icon: "warning-outline",
+      title: t("form.alreadySentTitle"),
+      message: t("form.alreadySentMessage"),
+    });
+    showOrder(orderId);
+  };
+
+  const handleSuccess = (order, { requestId }) => {
     storeOrder(order);
+    if (!isAwaitingPickup(order)) {
+      showEarlierOrder(order.id);
+      return;
+    }
+    isCreated.current = true;
+    if (getDraft()?.requestId === requestId) clearDraft();
     showOrder(order.id);
-    await clearDraft();
   };
 
   const handleError = (error) => {
-    if (error.code !== "request_id_reused") return;
-    // The edits made after the first, successful request stay as the draft of a separate order.
-    form.setValue("requestId", device.createUuid());
-    showToast({ tone: "amber", icon: "warning-outline", title: error.message });
-    showOrder(error.details.orderId);
+    if (error.code === "request_id_reused")
+      showEarlierOrder(error.details.orderId);
   };
 
   return {
@@ -58,7 +79,7 @@ export function useOrderForm({ initialDraft, onInvalid }) {
     ...useFormSubmit({
       form,
       mutationFn: sendOrder,
-      onSuccess: handleCreated,
+      onSuccess: handleSuccess,
       onError: handleError,
       onInvalid,
     }),

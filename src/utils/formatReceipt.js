@@ -1,3 +1,4 @@
+import { listRejections } from "@labpalam/rules";
 import { i18n } from "../services/i18n.js";
 
 export const findReceiptLine = (receipt, line) =>
@@ -6,10 +7,13 @@ export const findReceiptLine = (receipt, line) =>
 export const formatReceivedCount = ({ receivedCount }, { quantity }) =>
   i18n.t("orders:receipt.receivedCount", { receivedCount, quantity });
 
-export const formatReceiptOutcome = ({ outcome, rejectedCount, reason }) =>
-  outcome === "rejected"
-    ? i18n.t("orders:receipt.rejected", {
-        rejectedCount,
-        reason: i18n.t(`orders:receipt.reasons.${reason}`),
-      })
-    : i18n.t(`orders:receipt.outcomes.${outcome}`);
+const formatRejection = ({ count, reason }) =>
+  i18n.t("orders:receipt.rejected", {
+    rejectedCount: count,
+    reason: i18n.t(`orders:receipt.reasons.${reason}`),
+  });
+
+export const formatReceiptOutcome = (receiptLine, line) =>
+  receiptLine.outcome === "rejected"
+    ? listRejections(line, receiptLine).map(formatRejection).join("; ")
+    : i18n.t(`orders:receipt.outcomes.${receiptLine.outcome}`);

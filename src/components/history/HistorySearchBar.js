@@ -15,20 +15,26 @@ const SEARCH_DEBOUNCE_MS = 300;
 const HistorySearchBar = ({ from, to, onChange }) => {
   const { t } = useTranslation("history");
   const { colors } = useTheme();
+  const [searchText, setSearchText] = useState("");
   const [isDateRangeVisible, setIsDateRangeVisible] = useState(false);
   const searchOrders = useDebouncedCallback(
     (text) => onChange({ q: text.trim() || null }),
     SEARCH_DEBOUNCE_MS,
   );
 
-  const toggleDateRange = () => {
+  const changeSearchText = (text) => {
+    setSearchText(text);
+    searchOrders(text);
+  };
+
+  const clearDateRange = () => {
     onChange({ from: null, to: null });
-    setIsDateRangeVisible(!isDateRangeVisible);
+    setIsDateRangeVisible(false);
   };
 
   return (
     <View style={[styles.bar, { backgroundColor: colors.surface }]}>
-      <View style={styles.searchRow}>
+      <View style={styles.row}>
         <TextField
           hideLabel
           label={t("search")}
@@ -38,29 +44,46 @@ const HistorySearchBar = ({ from, to, onChange }) => {
           autoCapitalize="none"
           autoCorrect={false}
           maxLength={LIMITS.maxSearchLength}
-          onChangeText={searchOrders}
+          value={searchText}
+          onChangeText={changeSearchText}
           style={styles.search}
         />
-        <IconButton
-          icon={isDateRangeVisible ? "close-outline" : "calendar-outline"}
-          label={isDateRangeVisible ? t("dates.clear") : t("dates.filter")}
-          color={colors.primary}
-          onPress={toggleDateRange}
-        />
+        {searchText !== "" && (
+          <IconButton
+            icon="close-outline"
+            label={t("clearSearch")}
+            onPress={() => changeSearchText("")}
+          />
+        )}
+        {!isDateRangeVisible && (
+          <IconButton
+            icon="calendar-outline"
+            label={t("dates.filter")}
+            color={colors.primary}
+            onPress={() => setIsDateRangeVisible(true)}
+          />
+        )}
       </View>
       {isDateRangeVisible && (
-        <View style={styles.dateRow}>
-          <DateField
-            label={t("dates.from")}
-            value={from}
-            maximumDate={to}
-            onChange={(date) => onChange({ from: date })}
-          />
-          <DateField
-            label={t("dates.to")}
-            value={to}
-            minimumDate={from}
-            onChange={(date) => onChange({ to: date })}
+        <View style={styles.row}>
+          <View style={styles.dates}>
+            <DateField
+              label={t("dates.from")}
+              value={from}
+              maximumDate={to}
+              onChange={(date) => onChange({ from: date })}
+            />
+            <DateField
+              label={t("dates.to")}
+              value={to}
+              minimumDate={from}
+              onChange={(date) => onChange({ to: date })}
+            />
+          </View>
+          <IconButton
+            icon="close-outline"
+            label={t("dates.clear")}
+            onPress={clearDateRange}
           />
         </View>
       )}
@@ -74,14 +97,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.large,
     paddingTop: SPACING.medium,
   },
-  searchRow: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.tiny,
-    marginRight: -SPACING.small,
-  },
+  row: { flexDirection: "row", alignItems: "center" },
   search: { flex: 1 },
-  dateRow: { flexDirection: "row", gap: SPACING.small },
+  dates: { flex: 1, flexDirection: "row", gap: SPACING.small },
 });
 
 export default HistorySearchBar;

@@ -1,15 +1,16 @@
-import { formatBatchCode, isLiveStatus } from "@labpalam/rules";
+import { formatBatchCode } from "@labpalam/rules";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
 import { FIXED_COLORS, RADIUS } from "../../constant/theme.js";
 import { printLabel, shareQrImage } from "../../services/documentService.js";
+import { isAwaitingPickup } from "../../utils/orderProgress.js";
 import AppText from "../common/AppText.js";
 import Card from "../common/Card.js";
 import DocumentActions from "./DocumentActions.js";
 
-const QR_SIZE = 240;
+const QR_SIZE = 256;
 // A batch code makes a symbol of 21 modules, and the QR standard asks for a margin of 4. The
 // margin is part of the SVG, so the shared image still decodes on a dark background.
 const QUIET_ZONE = (QR_SIZE * 4) / 21;
@@ -51,7 +52,7 @@ const BatchCard = ({ order }) => {
           {displayCode}
         </AppText>
       </View>
-      {isLiveStatus(order.status) && !order.pickedUpAt && (
+      {isAwaitingPickup(order) && (
         <AppText variant="secondary" muted centered>
           {t("batch.hint")}
         </AppText>

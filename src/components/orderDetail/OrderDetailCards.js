@@ -1,5 +1,6 @@
 import { canTransition, isLiveStatus } from "@labpalam/rules";
 import { useTranslation } from "react-i18next";
+import { isAwaitingPickup } from "../../utils/orderProgress.js";
 import AppText from "../common/AppText.js";
 import Card from "../common/Card.js";
 import Section from "../common/Section.js";
@@ -15,6 +16,7 @@ import RiderCard from "./RiderCard.js";
 import StatusCard from "./StatusCard.js";
 import TripSection from "./TripSection.js";
 
+/** The QR code is near the top until the rider has scanned it, and last afterwards. */
 const OrderDetailCards = ({ order }) => {
   const { t } = useTranslation("orders");
 
@@ -25,7 +27,7 @@ const OrderDetailCards = ({ order }) => {
       {order.receipt && <ReceiptSection order={order} />}
       {order.status === "delivered" && <RatingCard order={order} />}
       {order.rider && <RiderCard order={order} />}
-      <BatchCard order={order} />
+      {isAwaitingPickup(order) && <BatchCard order={order} />}
       <TripSection order={order} />
       <Section title={t("fields.samples")}>
         <Card>
@@ -33,6 +35,7 @@ const OrderDetailCards = ({ order }) => {
         </Card>
       </Section>
       <CustodySection order={order} />
+      {!isAwaitingPickup(order) && <BatchCard order={order} />}
       {isLiveStatus(order.status) && (
         <RepeatOrderButton order={order} variant="outlined" />
       )}

@@ -28,7 +28,7 @@ const ReceiptLineRow = ({ line, receiptLine }) => (
         </AppText>
       </View>
       <Pill
-        label={formatReceiptOutcome(receiptLine)}
+        label={formatReceiptOutcome(receiptLine, line)}
         {...OUTCOME_APPEARANCE[receiptLine.outcome]}
       />
       {Boolean(receiptLine.note) && (

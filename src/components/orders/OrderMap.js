@@ -61,7 +61,6 @@ const OrderMap = ({ order }) => {
         accessibilityLabel={t("map.label")}
         unavailableMessage={t("map.unavailable")}
         interactive={false}
-        height={200}
         markers={markers}
         route={route}
       />

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { getTimelineSteps } from "../../utils/timelineSteps.js";
+import { getTimelineSteps } from "../../utils/orderProgress.js";
 import TimelineStep from "./TimelineStep.js";
 
 /** Vertical, because four Sinhala or Tamil status words do not fit side by side on a small phone. */

@@ -52,17 +52,21 @@ const DailyBars = ({ points, width, tone }) => {
       hasValueLabels && hasData && renderLabel(value, { bold: true }),
   }));
 
+  // The library pads two nested views by `initialSpacing`, so an empty bar makes the first gap.
+  const leadingSpacer = { value: 0, barWidth: spacing / 2, spacing: 0 };
+
   return (
     <BarChart
-      data={bars}
+      data={[leadingSpacer, ...bars]}
       width={plotWidth}
       height={CHART_HEIGHT}
       barWidth={barWidth}
       spacing={spacing}
-      initialSpacing={spacing / 2}
+      initialSpacing={0}
       endSpacing={0}
       noOfSections={SECTION_COUNT}
       maxValue={axisStep * SECTION_COUNT}
+      showFractionalValues={false}
       frontColor={tones[tone].text}
       barBorderTopLeftRadius={4}
       barBorderTopRightRadius={4}

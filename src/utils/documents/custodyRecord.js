@@ -26,9 +26,12 @@ const STYLES = `
   h2 { margin: 1.1em 0 0.2em; color: #005aa6; font-size: 1.15em; }
   dl { display: grid; grid-template-columns: repeat(3, 1fr); gap: 0.6em 1.5em; margin-top: 0.9em; }
   dt, th, footer { color: #555; font-size: 0.9em; }
-  table { width: 100%; border-collapse: collapse; }
+  table { width: 100%; border-collapse: collapse; table-layout: fixed; }
   th, td { padding: 0.25em 0.9em 0.25em 0; border-bottom: 0.5px solid #aaa; text-align: left; vertical-align: top; }
-  th, .compact { white-space: nowrap; }
+  .time { width: 11.5em; }
+  .position { width: 11em; }
+  .seal, .quantity { width: 9.5em; }
+  .sample { width: 32%; }
   p { margin-top: 0.4em; }
   footer { margin-top: 1.5em; }
 `;

@@ -13,11 +13,14 @@ const formatPosition = ({ lat, lng }) =>
 
 const renderEntry = (entry) =>
   html`<tr>
-    <td class="compact">${formatDateTime(entry.at)}</td>
-    <td><b>${formatEntryKind(entry)}</b> ${formatEntryDetails(entry)}</td>
+    <td>${formatDateTime(entry.at)}</td>
+    <td>
+      <b>${formatEntryKind(entry)}</b>
+      <div>${formatEntryDetails(entry)}</div>
+    </td>
     <td>${entry.actorName}</td>
-    <td class="compact">${formatPosition(entry)}</td>
-    <td class="compact">
+    <td>${formatPosition(entry)}</td>
+    <td>
       <code>${entry.hash.slice(0, HASH_PREFIX_LENGTH)}</code>
     </td>
   </tr>`;
@@ -26,11 +29,11 @@ const renderTable = (title, entries) =>
   html`<h2>${title}</h2>
     <table>
       <tr>
-        <th>${i18n.t("orders:record.time")}</th>
+        <th class="time">${i18n.t("orders:record.time")}</th>
         <th>${i18n.t("orders:record.event")}</th>
         <th>${i18n.t("orders:record.actor")}</th>
-        <th>${i18n.t("orders:record.position")}</th>
-        <th>${i18n.t("orders:record.seal")}</th>
+        <th class="position">${i18n.t("orders:record.position")}</th>
+        <th class="seal">${i18n.t("orders:record.seal")}</th>
       </tr>
       ${entries.map(renderEntry)}
     </table>`;

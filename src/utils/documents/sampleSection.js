@@ -13,7 +13,7 @@ const MAX_BARCODE_TEXT_LENGTH = 800;
 
 function renderReceiptLine(receipt, line) {
   const receiptLine = findReceiptLine(receipt, line);
-  const outcome = formatReceiptOutcome(receiptLine);
+  const outcome = formatReceiptOutcome(receiptLine, line);
   return html`${formatReceivedCount(receiptLine, line)} ·
   ${receiptLine.outcome === "rejected" ? html`<b>${outcome}</b>` : outcome}
   ${receiptLine.note && `· ${receiptLine.note}`}`;
@@ -47,8 +47,8 @@ export const renderSampleSection = ({ sampleCount, lines, receipt }) =>
   html`<h2>${i18n.t("orders:sampleCount", { count: sampleCount })}</h2>
     <table>
       <tr>
-        <th>${i18n.t("orders:form.sampleType")}</th>
-        <th>${i18n.t("orders:fields.quantity")}</th>
+        <th class="sample">${i18n.t("orders:form.sampleType")}</th>
+        <th class="quantity">${i18n.t("orders:fields.quantity")}</th>
         <th>${i18n.t("orders:receipt.title")}</th>
       </tr>
       ${lines.map((line) => renderLine(line, receipt))}

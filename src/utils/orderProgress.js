@@ -20,3 +20,6 @@ export function getTimelineSteps(order) {
     { status: order.status, at: order.closedAt },
   ];
 }
+
+export const isAwaitingPickup = ({ status }) =>
+  status === "requested" || status === "assigned";
