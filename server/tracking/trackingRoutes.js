@@ -7,6 +7,7 @@ export const createTrackingRoutes = ({ offers, tracking }) => [
     summary:
       "Store the rider's positions, and get any live offer, the duty state and the current job ids",
     access: "rider",
+    isHighFrequency: true,
     body: pingSchema,
     handle: async ({ user, body }) => {
       const { onDuty, jobIds } = await tracking.recordPing(user.riderId, body);
