@@ -1,10 +1,12 @@
 import { Command } from "commander";
 import { registerBackupCommands } from "./backupCommands.js";
+import { registerCustodyCommands } from "./custodyCommands.js";
 import { getErrorMessage } from "./errorMessages.js";
 import { registerImportCommands } from "./importCommands.js";
 import { registerNetworkCommands } from "./networkCommands.js";
 import { registerRiderCommands } from "./riderCommands.js";
 import { registerRoadsCommands } from "./roadsCommands.js";
+import { registerStaffCommands } from "./staffCommands.js";
 
 const program = new Command("npm run admin --")
   .description("LabPalam operator commands. They act on the data in DATA_DIR.")
@@ -13,7 +15,9 @@ const program = new Command("npm run admin --")
 registerNetworkCommands(program);
 registerImportCommands(program);
 registerRiderCommands(program);
+registerStaffCommands(program);
 registerRoadsCommands(program);
+registerCustodyCommands(program);
 registerBackupCommands(program);
 
 try {

@@ -1,5 +1,7 @@
+import compression from "compression";
 import express from "express";
 import { getSchemaVersion } from "../db/migrate.js";
+import { createPortalRouter } from "../portal/portalRouter.js";
 import { Refusal } from "../Refusal.js";
 import { createApiRouter } from "./apiRouter.js";
 import { createErrorHandler } from "./errorHandler.js";
@@ -30,6 +32,12 @@ export const createApp = ({
     "/api",
     logRequest,
     createApiRouter({ routes, sessions: services.sessions, limits }),
+  );
+  app.use(
+    "/portal",
+    logRequest,
+    compression(),
+    createPortalRouter(services, limits),
   );
   app.get("/health", (_request, response) =>
     response.json({

@@ -1,0 +1,14 @@
+import { describeError } from "../../http/errorHandler.js";
+import { t } from "../translator.js";
+import { isHtmxRequest, renderView } from "./renderView.js";
+
+/** An htmx request gets plain text, which the page shows without replacing any of its content. */
+export const createErrorHandler =
+  (logger) => (error, request, response, _next) => {
+    const { status, message } = describeError(error, t);
+    if (status === 500) logger.error({ err: error }, "Portal request failed");
+    response.status(status);
+    if (isHtmxRequest(request)) response.type("text").send(message);
+    else if (status === 401) response.redirect(303, "/portal/sign-in");
+    else renderView(response, "error", { message });
+  };
