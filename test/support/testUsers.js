@@ -9,11 +9,7 @@ import {
 
 const createLogin = (role) => `${role}-${randomUUID()}@example.com`;
 
-/** Returns the code in the latest mail or SMS to a normalised `login`. */
-export const readSignInCode = (server, login) =>
-  [...server.sent.mails, ...server.sent.smsMessages]
-    .findLast(({ to }) => to === login)
-    .text.match(/\d{6}/)[0];
+export { readSignInCode } from "../../dev/server/recordingSenders.js";
 
 /** Returns an API client with a new session for a normalised `login`. */
 export const signIn = (server, login = createLogin("user")) => {
