@@ -1,3 +1,4 @@
+import { enableScreens } from "react-native-screens";
 import { installDevice } from "../../src/device/index.js";
 import { alerts, tapNotification } from "./alerts.js";
 import { showCode, useCameraPermission } from "./camera.js";
@@ -16,6 +17,8 @@ import { storage, tokenStore } from "./storage.js";
 /** Installs the browser's device modules, and `window.standIns` for the panel and the tests. */
 export function installStandIns() {
   window.XMLHttpRequest = InterruptibleRequest;
+  // On by default on phones. With it off, inactive tabs stay visible to the keyboard and to tests.
+  enableScreens();
 
   installDevice({
     config,
