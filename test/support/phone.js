@@ -17,8 +17,6 @@ const GRANTED_PERMISSIONS = {
   notificationPermission: "granted",
 };
 
-const phonesByTest = new WeakMap();
-
 /**
  * Opens the app in a Chromium of its own, since a fake camera belongs to a whole browser.
  * The caller must call `close`.
@@ -66,20 +64,14 @@ export async function launchPhone({ position, controls, ...pageOptions }) {
 
 /** Launches a phone that closes with the test, and fails the test on any console or page error. */
 export async function openPhone(testContext, options) {
-  if (!phonesByTest.has(testContext)) {
-    const phones = [];
-    phonesByTest.set(testContext, phones);
-    // One hook closes them all, because node:test skips the hooks after one that throws.
-    testContext.after(async () => {
-      await Promise.all(phones.map((phone) => phone.close()));
-      const errors = phones.flatMap((phone) => phone.errors);
-      // A test that has already failed reports only its own error, so print these as well.
-      for (const error of errors) testContext.diagnostic(error);
-      assert.deepEqual(errors, [], "The app logged errors");
-    });
-  }
   const phone = await launchPhone(options);
-  phonesByTest.get(testContext).push(phone);
+  // The signal aborts whenever the test ends, while a hook is skipped if an earlier one throws.
+  testContext.signal.addEventListener("abort", phone.close);
+  testContext.after(() => {
+    // A test that has already failed reports only its own error, so print these as well.
+    for (const error of phone.errors) testContext.diagnostic(error);
+    assert.deepEqual(phone.errors, [], "The app logged errors");
+  });
   return phone;
 }
 
