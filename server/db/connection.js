@@ -19,6 +19,8 @@ export const openDatabase = (filePath, { assertUsable } = {}) => {
     database.pragma("journal_mode = WAL");
     // better-sqlite3 defaults to NORMAL under WAL, which can lose acknowledged commits on power loss.
     database.pragma("synchronous = FULL");
+    // Otherwise a deleted account's login stays readable in freed pages.
+    database.pragma("secure_delete = ON");
     database.pragma(`cache_size = -${PAGE_CACHE_KIB}`);
     migrateDatabase(database);
     return database;

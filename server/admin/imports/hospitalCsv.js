@@ -22,7 +22,9 @@ const assertValidText = (values) => {
   const { error } = textFieldsSchema.safeParse(values);
   if (!error) return;
   const [columnName, message] = Object.entries(getValidationMessages(error))[0];
-  throw new Error(`${columnName} is invalid. ${message}.`);
+  throw new Error(
+    `${columnName} is ${JSON.stringify(values[columnName])}. ${message}.`,
+  );
 };
 
 /** A coordinate has no thousands, so a comma in one can only be a decimal separator. */

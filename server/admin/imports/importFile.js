@@ -21,7 +21,9 @@ const decodeUtf8 = (bytes) => {
 /** Returns `parseText` of the file's text. Any error names the file. */
 export const readImportFile = (filePath, parseText) => {
   try {
-    return parseText(decodeUtf8(readFileSync(filePath)));
+    const text = decodeUtf8(readFileSync(filePath));
+    if (text.trim() === "") throw new Error("The file is empty.");
+    return parseText(text);
   } catch (error) {
     throw new Error(
       `Nothing was imported from ${filePath}.\n${error.message}`,

@@ -64,7 +64,7 @@ const parseGeometry = (geometry) => {
   if (type === "GeometryCollection" && Array.isArray(geometries))
     return geometries.flatMap(parseGeometry);
   throw new Error(
-    `the geometry's type is ${type ?? "missing"}. Expected Polygon or MultiPolygon.`,
+    `the geometry's type is ${JSON.stringify(type) ?? "missing"}. Expected Polygon or MultiPolygon.`,
   );
 };
 
