@@ -33,6 +33,10 @@ export function useOfferSync() {
   });
   useRealtimeEvent("offer.new", openOffer);
   useRealtimeEvent("offer.expired", ({ id }) => closeOffer(id));
+  // The offer was accepted, and the reply was lost or went to another phone.
+  useRealtimeEvent("order.updated", (job) => {
+    if (job.id === offer?.orderId) closeOffer(offer.id);
+  });
 
   // With no signal, no event reports the expiry. Timers pause in the background, so this restarts.
   useEffect(() => {

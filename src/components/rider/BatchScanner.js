@@ -1,26 +1,16 @@
 import { useTranslation } from "react-i18next";
 import { useBatchScan } from "../../hooks/useBatchScan.js";
-import { showToast } from "../../stores/toastStore.js";
 import Notice from "../common/Notice.js";
 import CodeScanner from "../scanner/CodeScanner.js";
+import ScanErrorCard from "./ScanErrorCard.js";
 
 const BARCODE_TYPES = ["qr"];
 const POSITION_REFUSAL_CODES = ["too_far", "position_required"];
 
 const BatchScanner = ({ job, step }) => {
   const { t } = useTranslation("rider");
-  const { submitCode, retryScan, isPending, refusal, isSaveFailed } =
-    useBatchScan({
-      job,
-      step,
-      onSaved: () =>
-        showToast({ title: t(`scan.saved.${step}`, { number: job.number }) }),
-    });
-  const retryAction = {
-    label: t("common:retry"),
-    icon: "refresh-outline",
-    onPress: retryScan,
-  };
+  const { handleCode, retryScan, isPending, refusal, isSaveFailed } =
+    useBatchScan(job, step);
 
   return (
     <CodeScanner
@@ -29,7 +19,7 @@ const BatchScanner = ({ job, step }) => {
       inputLabel={t("scan.inputLabel")}
       inputHint={t("scan.inputHint")}
       keepsTypedCode
-      onCode={submitCode}
+      onCode={handleCode}
     >
       {isPending && (
         <Notice
@@ -40,22 +30,13 @@ const BatchScanner = ({ job, step }) => {
         />
       )}
       {refusal && (
-        <Notice
-          role="alert"
-          aria-live="assertive"
-          tone="red"
-          title={t(`errors:${refusal.code}`, refusal.details)}
-          action={POSITION_REFUSAL_CODES.includes(refusal.code) && retryAction}
+        <ScanErrorCard
+          message={t(`errors:${refusal.code}`, refusal.details)}
+          onRetry={POSITION_REFUSAL_CODES.includes(refusal.code) && retryScan}
         />
       )}
       {isSaveFailed && (
-        <Notice
-          role="alert"
-          aria-live="assertive"
-          tone="red"
-          title={t("scan.saveFailed")}
-          action={retryAction}
-        />
+        <ScanErrorCard message={t("scan.saveFailed")} onRetry={retryScan} />
       )}
     </CodeScanner>
   );

@@ -2,14 +2,14 @@ import { useTranslation } from "react-i18next";
 import { STATUS_APPEARANCE } from "../../constant/orderAppearance.js";
 import { formatRecentTime } from "../../utils/formatDate.js";
 import Notice from "../common/Notice.js";
-import StatusCard from "./StatusCard.js";
+import HeadlineCard from "./HeadlineCard.js";
 
 /** How a finished job ended, and what became of its bag. */
 const JobOutcomeCard = ({ job }) => {
   const { t } = useTranslation("rider");
 
   return (
-    <StatusCard
+    <HeadlineCard
       {...STATUS_APPEARANCE[job.status]}
       title={t(`job.outcomes.${job.status}`)}
       message={formatRecentTime(job.deliveredAt ?? job.closedAt)}
@@ -42,7 +42,7 @@ const JobOutcomeCard = ({ job }) => {
           message={t("job.rated", { rating: job.rating })}
         />
       )}
-    </StatusCard>
+    </HeadlineCard>
   );
 };
 

@@ -12,16 +12,6 @@ const JobRouteCard = ({ job }) => {
 
   return (
     <Card>
-      {Boolean(center.contactPhone) && (
-        <>
-          <ContactRow
-            name={center.contactName}
-            detail={t("job.centerContact")}
-            phone={center.contactPhone}
-          />
-          <Divider />
-        </>
-      )}
       <OrderMap order={job} />
       <LabelledRow
         {...STEP_APPEARANCE.pickup}
@@ -35,6 +25,16 @@ const JobRouteCard = ({ job }) => {
         value={hospital.name}
         detail={hospital.address}
       />
+      {Boolean(center.contactPhone) && (
+        <>
+          <Divider />
+          <ContactRow
+            name={center.contactName}
+            detail={t("job.centerContact")}
+            phone={center.contactPhone}
+          />
+        </>
+      )}
     </Card>
   );
 };

@@ -11,7 +11,7 @@ const OfferShortcut = ({ offer }) => {
 
   return (
     <Button
-      tone="amber"
+      tone="green"
       icon="notifications-outline"
       label={t("offer.shortcut", { seconds })}
       onPress={() =>

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useVerificationPolling } from "../../hooks/useVerificationPolling.js";
 import Button from "../common/Button.js";
 import Notice from "../common/Notice.js";
-import StatusCard from "./StatusCard.js";
+import HeadlineCard from "./HeadlineCard.js";
 
 const APPEARANCE = {
   pending: { icon: "hourglass-outline", tone: "amber" },
@@ -19,7 +19,7 @@ const VerificationCard = ({
   useVerificationPolling();
 
   return (
-    <StatusCard
+    <HeadlineCard
       {...APPEARANCE[status]}
       title={t(`verification.title.${status}`)}
       message={t(`verification.message.${status}`, { network: networkName })}
@@ -38,7 +38,7 @@ const VerificationCard = ({
           onPress={() => navigation.navigate("EditRider")}
         />
       )}
-    </StatusCard>
+    </HeadlineCard>
   );
 };
 

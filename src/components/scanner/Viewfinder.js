@@ -73,8 +73,8 @@ const styles = StyleSheet.create({
   // The shadow's spread darkens everything outside the rounded frame.
   frame: {
     flexShrink: 1,
-    width: FRAME_SIZE,
     height: FRAME_SIZE,
+    aspectRatio: 1,
     borderWidth: 3,
     borderRadius: 20,
     borderColor: FIXED_COLORS.scannerFrame,

@@ -1,10 +1,11 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { failureSchema } from "@labpalam/rules";
+import { failureSchema, isTrackedStatus } from "@labpalam/rules";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import Button from "../../components/common/Button.js";
 import Card from "../../components/common/Card.js";
 import ChoiceGroup from "../../components/common/ChoiceGroup.js";
+import DiscardChangesDialog from "../../components/common/DiscardChangesDialog.js";
 import ErrorNotice from "../../components/common/ErrorNotice.js";
 import FormTextField from "../../components/common/FormTextField.js";
 import Notice from "../../components/common/Notice.js";
@@ -12,6 +13,7 @@ import QueryBoundary from "../../components/common/QueryBoundary.js";
 import ScreenFrame from "../../components/common/ScreenFrame.js";
 import { useAccount } from "../../hooks/useAccount.js";
 import { useFormSubmit } from "../../hooks/useFormSubmit.js";
+import { useGoBackWhen } from "../../hooks/useGoBackWhen.js";
 import { useJob } from "../../hooks/useJob.js";
 import { recordFailure } from "../../services/scanService.js";
 
@@ -24,7 +26,7 @@ const COMMON_REASONS = [
   "damaged",
 ];
 
-const FailJobScreen = ({ navigation, route }) => {
+const FailJobScreen = ({ route }) => {
   const { t } = useTranslation("rider");
   const { orderId } = route.params;
   const userId = useAccount().id;
@@ -37,11 +39,14 @@ const FailJobScreen = ({ navigation, route }) => {
   const { submit, isPending, error } = useFormSubmit({
     form,
     mutationFn: (values) => recordFailure(userId, jobQuery.data, values.reason),
-    onSuccess: () => navigation.popTo("OrderDetail", { orderId }),
   });
   const reasonOptions = COMMON_REASONS.map((key) =>
     t(`failure.reasons.${key}`),
   ).map((label) => ({ label, value: label }));
+  const hasJobEnded =
+    jobQuery.data !== undefined && !isTrackedStatus(jobQuery.data.status);
+
+  useGoBackWhen(hasJobEnded);
 
   return (
     <ScreenFrame
@@ -86,6 +91,7 @@ const FailJobScreen = ({ navigation, route }) => {
           </>
         )}
       </QueryBoundary>
+      <DiscardChangesDialog hasChanges={reason !== "" && !hasJobEnded} />
     </ScreenFrame>
   );
 };

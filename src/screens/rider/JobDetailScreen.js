@@ -2,6 +2,7 @@ import { getNextScanStep, isTrackedStatus } from "@labpalam/rules";
 import { useTranslation } from "react-i18next";
 import Button from "../../components/common/Button.js";
 import Card from "../../components/common/Card.js";
+import Notice from "../../components/common/Notice.js";
 import QueryBoundary from "../../components/common/QueryBoundary.js";
 import ScreenFrame from "../../components/common/ScreenFrame.js";
 import Section from "../../components/common/Section.js";
@@ -13,7 +14,9 @@ import JobRouteCard from "../../components/rider/JobRouteCard.js";
 import OfferShortcut from "../../components/rider/OfferShortcut.js";
 import QueueNotices from "../../components/rider/QueueNotices.js";
 import { useJob } from "../../hooks/useJob.js";
+import { useScrollReset } from "../../hooks/useScrollReset.js";
 import { useOfferStore } from "../../stores/offerStore.js";
+import { formatTime } from "../../utils/formatDate.js";
 
 const JobDetailScreen = ({ navigation, route }) => {
   const { t } = useTranslation("rider");
@@ -22,6 +25,7 @@ const JobDetailScreen = ({ navigation, route }) => {
   const offer = useOfferStore((state) => state.offer);
   const job = jobQuery.data;
   const step = job && getNextScanStep(job);
+  const scrollRef = useScrollReset(`${job?.status}:${step}`);
 
   const footer = job && (
     <>
@@ -44,12 +48,21 @@ const JobDetailScreen = ({ navigation, route }) => {
         job ? t("orders:orderNumber", { number: job.number }) : t("job.title")
       }
       footer={footer}
+      scrollRef={scrollRef}
       onRefresh={jobQuery.refetch}
     >
       <QueryBoundary query={jobQuery}>
         {() => (
           <>
             {!isTrackedStatus(job.status) && <JobOutcomeCard job={job} />}
+            {job.status === "picked_up" && (
+              <Notice
+                role="status"
+                aria-live="polite"
+                tone="green"
+                title={t("job.pickedUp", { time: formatTime(job.pickedUpAt) })}
+              />
+            )}
             <QueueNotices orderId={orderId} />
             {step && <DestinationCard job={job} step={step} />}
             <JobRouteCard job={job} />

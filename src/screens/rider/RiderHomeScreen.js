@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "../../components/common/Button.js";
 import HomeHeader from "../../components/common/HomeHeader.js";
@@ -15,6 +14,7 @@ import VerificationCard from "../../components/rider/VerificationCard.js";
 import { useAccount } from "../../hooks/useAccount.js";
 import { useDuty } from "../../hooks/useDuty.js";
 import { useJobs } from "../../hooks/useJobs.js";
+import { useScrollReset } from "../../hooks/useScrollReset.js";
 import { useOfferStore } from "../../stores/offerStore.js";
 import { listRunStops } from "../../utils/runStops.js";
 
@@ -25,12 +25,7 @@ const RiderHomeScreen = () => {
   const duty = useDuty();
   const jobsQuery = useJobs();
   const offer = useOfferStore((state) => state.offer);
-  const offerId = offer?.id;
-  const scrollRef = useRef(null);
-
-  useEffect(() => {
-    if (offerId) scrollRef.current.scrollTo({ y: 0 });
-  }, [offerId]);
+  const scrollRef = useScrollReset(offer?.id);
 
   const renderMainAction = () => {
     if (offer) return <OfferActions key={offer.id} offerId={offer.id} />;

@@ -1,13 +1,13 @@
 import { getNextScanStep } from "@labpalam/rules";
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import QueryBoundary from "../../components/common/QueryBoundary.js";
 import ScreenFrame from "../../components/common/ScreenFrame.js";
 import BatchScanner from "../../components/rider/BatchScanner.js";
+import { useGoBackWhen } from "../../hooks/useGoBackWhen.js";
 import { useJob } from "../../hooks/useJob.js";
 
 /** The step is a route parameter, so one visit can never both pick up and deliver. */
-const ScannerScreen = ({ navigation, route }) => {
+const ScannerScreen = ({ route }) => {
   const { t } = useTranslation("rider");
   const { orderId, step } = route.params;
   const jobQuery = useJob(orderId);
@@ -15,9 +15,7 @@ const ScannerScreen = ({ navigation, route }) => {
     jobQuery.data !== undefined && getNextScanStep(jobQuery.data) !== step;
 
   // A saved scan ends the step, and so does a cancellation.
-  useEffect(() => {
-    if (isStepOver && navigation.isFocused()) navigation.goBack();
-  }, [isStepOver, navigation]);
+  useGoBackWhen(isStepOver);
 
   return (
     <ScreenFrame title={t(`scan.action.${step}`)} scroll={false}>

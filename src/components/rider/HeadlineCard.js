@@ -4,7 +4,7 @@ import AppText from "../common/AppText.js";
 import Card from "../common/Card.js";
 import IconCircle from "../common/IconCircle.js";
 
-const StatusCard = ({ icon, tone, title, message, children }) => (
+const HeadlineCard = ({ icon, tone, title, message, children }) => (
   <Card>
     <View style={styles.summary}>
       <IconCircle icon={icon} tone={tone} size={64} />
@@ -27,4 +27,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default StatusCard;
+export default HeadlineCard;
