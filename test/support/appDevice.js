@@ -7,15 +7,19 @@ import {
   startSession,
 } from "../../src/stores/sessionStore.js";
 
-/** Installs the device modules that the app's services need in Node. Returns each socket opened. */
-export function installNodeDevice(server) {
+export function createMemoryStorage() {
   const storedValues = new Map();
-  const sockets = [];
-  const storage = {
+  return {
     getItem: async (key) => storedValues.get(key) ?? null,
     setItem: async (key, value) => storedValues.set(key, value),
     removeItem: async (key) => storedValues.delete(key),
   };
+}
+
+/** Installs the device modules that the app's services need in Node. Returns each socket opened. */
+export function installNodeDevice(server) {
+  const sockets = [];
+  const storage = createMemoryStorage();
   installDevice({
     config: { apiUrl: server.url },
     storage,
