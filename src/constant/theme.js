@@ -24,6 +24,7 @@ const LIGHT_PALETTE = {
   secondaryText: "#666666",
   outline: "#8793a1",
   divider: "#e3e8ee",
+  toast: "#1f2d3d",
   shadow: "rgba(16, 42, 67, 0.1)",
   tones: {
     blue: { text: "#005aa6", tint: "#e3f2fd" },
@@ -45,6 +46,7 @@ const DARK_PALETTE = {
   secondaryText: "#a5b1be",
   outline: "#66778a",
   divider: "#2c3947",
+  toast: "#35465a",
   shadow: "rgba(0, 0, 0, 0.4)",
   tones: {
     blue: { text: "#9ccdf8", tint: "#14314b" },
@@ -82,6 +84,8 @@ function createTheme(baseTheme, palette) {
       onSurfaceVariant: palette.secondaryText,
       outline: palette.outline,
       outlineVariant: palette.divider,
+      inverseSurface: palette.toast,
+      inverseOnSurface: "#ffffff",
       error: tones.red.text,
       backdrop: "rgba(6, 14, 22, 0.6)",
       // Paper tints raised surfaces purple by default.

@@ -4,7 +4,14 @@ import { RADIUS, SPACING, TOUCH_TARGET } from "../../constant/theme.js";
 import AppText from "./AppText.js";
 import Icon from "./Icon.js";
 
-const ChoiceChip = ({ label, icon, tone = "blue", selected, onPress }) => {
+const ChoiceChip = ({
+  label,
+  icon,
+  tone = "blue",
+  selected,
+  onPress,
+  style,
+}) => {
   const { colors, tones } = useTheme();
   const contentTone = selected ? tone : undefined;
   const stateStyle = selected
@@ -20,7 +27,7 @@ const ChoiceChip = ({ label, icon, tone = "blue", selected, onPress }) => {
       role="radio"
       aria-checked={selected}
       onPress={onPress}
-      style={[styles.chip, stateStyle]}
+      style={[styles.chip, stateStyle, style]}
     >
       <View style={styles.content}>
         {icon && <Icon name={icon} size={18} tone={contentTone} />}

@@ -3,7 +3,20 @@ import { SPACING } from "../../constant/theme.js";
 import ChoiceChip from "./ChoiceChip.js";
 import FieldFrame from "./FieldFrame.js";
 
-const ChoiceGroup = ({ label, hideLabel, options, value, onChange, error }) => (
+// With a basis of 1 / (columns + 1), the gaps leave no room for one more chip in a row.
+const getChipStyle = (columns) =>
+  columns && { flexBasis: `${100 / (columns + 1)}%` };
+
+/** Chips wrap by the length of their labels, or form a grid when `columns` is given. */
+const ChoiceGroup = ({
+  label,
+  hideLabel,
+  columns,
+  options,
+  value,
+  onChange,
+  error,
+}) => (
   <FieldFrame label={hideLabel ? null : label} error={error}>
     <View role="radiogroup" aria-label={label} style={styles.options}>
       {options.map((option) => (
@@ -13,6 +26,7 @@ const ChoiceGroup = ({ label, hideLabel, options, value, onChange, error }) => (
           icon={option.icon}
           tone={option.tone}
           selected={option.value === value}
+          style={getChipStyle(columns)}
           onPress={() => onChange(option.value)}
         />
       ))}

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from "react-native";
 import AppText from "./AppText.js";
 
-const RowLabel = ({ label, detail, bold, tone }) => (
+const RowLabel = ({ label, detail, bold, tone, color }) => (
   <View style={styles.text}>
-    <AppText bold={bold} tone={tone}>
+    <AppText bold={bold} tone={tone} color={color}>
       {label}
     </AppText>
     {Boolean(detail) && (
-      <AppText variant="secondary" muted>
+      <AppText variant="secondary" muted color={color}>
         {detail}
       </AppText>
     )}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { TextInput, useTheme } from "react-native-paper";
-import { SPACING, TOUCH_TARGET } from "../../constant/theme.js";
+import { SPACING } from "../../constant/theme.js";
 import FieldFrame from "./FieldFrame.js";
 import Icon from "./Icon.js";
 
@@ -25,13 +25,11 @@ const TextField = ({
     >
       <View>
         <TextInput
+          dense
           mode="outlined"
           aria-label={label}
           error={Boolean(error)}
-          style={[
-            { backgroundColor: colors.surface },
-            !inputProps.multiline && styles.singleLine,
-          ]}
+          style={{ backgroundColor: colors.surface }}
           contentStyle={icon && styles.afterIcon}
           {...inputProps}
         />
@@ -46,8 +44,7 @@ const TextField = ({
 };
 
 const styles = StyleSheet.create({
-  singleLine: { minHeight: TOUCH_TARGET },
-  afterIcon: { paddingLeft: 42 },
+  afterIcon: { marginLeft: SPACING.huge },
   icon: {
     position: "absolute",
     top: 0,

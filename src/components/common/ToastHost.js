@@ -11,8 +11,8 @@ import PressableRow from "./PressableRow.js";
 import RowLabel from "./RowLabel.js";
 
 const TOAST_DURATION_MS = 5000;
-// Clears the title bar, so the back button stays within reach.
-const TOP_OFFSET = 64;
+// Clears the header, so the back button and the bell stay within reach.
+const TOP_OFFSET = 76;
 
 const ToastHost = () => {
   const { t } = useTranslation("common");
@@ -41,8 +41,7 @@ const ToastHost = () => {
         styles.toast,
         {
           top: insets.top + TOP_OFFSET,
-          backgroundColor: colors.surface,
-          borderColor: colors.outlineVariant,
+          backgroundColor: colors.inverseSurface,
           boxShadow: shadows.floating,
         },
       ]}
@@ -50,10 +49,20 @@ const ToastHost = () => {
       <View style={styles.content}>
         <PressableRow onPress={toast.onPress && openToast}>
           <IconCircle icon={toast.icon} tone={toast.tone} />
-          <RowLabel bold label={toast.title} detail={toast.message} />
+          <RowLabel
+            bold
+            label={toast.title}
+            detail={toast.message}
+            color={colors.inverseOnSurface}
+          />
         </PressableRow>
       </View>
-      <IconButton icon="close" label={t("dismiss")} onPress={hideToast} />
+      <IconButton
+        icon="close"
+        label={t("dismiss")}
+        color={colors.inverseOnSurface}
+        onPress={hideToast}
+      />
     </View>
   );
 };
@@ -68,7 +77,6 @@ const styles = StyleSheet.create({
     gap: SPACING.small,
     paddingVertical: SPACING.small,
     paddingLeft: SPACING.medium,
-    borderWidth: 1,
     borderRadius: RADIUS.card,
   },
   content: { flex: 1 },

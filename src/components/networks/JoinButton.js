@@ -12,6 +12,7 @@ const JoinButton = ({ network }) => {
     <>
       <ErrorNotice error={join.error} />
       <Button
+        variant={network.coversCenter ? "filled" : "outlined"}
         label={join.error?.isRetryable ? t("common:retry") : label}
         loading={join.isPending}
         onPress={() => join.mutate()}

@@ -39,6 +39,8 @@ const RiderFields = ({ control }) => {
             control={control}
             name="vehicle"
             label={t("rider.vehicle")}
+            hideLabel
+            columns={2}
             options={vehicleOptions}
           />
           <FormTextField

@@ -9,7 +9,7 @@ import AppText from "../common/AppText.js";
 import FieldFrame from "../common/FieldFrame.js";
 
 /** One invisible input lies over the boxes, so paste, autofill and screen readers see one field. */
-const CodeField = ({ control, onComplete }) => {
+const CodeField = ({ control, onEdit, onComplete }) => {
   const { t } = useTranslation("signIn");
   const { colors } = useTheme();
   const {
@@ -20,6 +20,7 @@ const CodeField = ({ control, onComplete }) => {
   const changeCode = (text) => {
     const code = text.replace(/\D/g, "").slice(0, LIMITS.signInCodeLength);
     onChange(code);
+    onEdit();
     if (code !== value && code.length === LIMITS.signInCodeLength) onComplete();
   };
 

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { Divider } from "react-native-paper";
 import AppText from "../../components/common/AppText.js";
 import Card from "../../components/common/Card.js";
@@ -10,6 +11,7 @@ import DeleteAccountButton from "../../components/profile/DeleteAccountButton.js
 import LanguageRow from "../../components/profile/LanguageRow.js";
 import RiderIdentityCard from "../../components/profile/RiderIdentityCard.js";
 import SignOutButton from "../../components/profile/SignOutButton.js";
+import { SPACING } from "../../constant/theme.js";
 import { device } from "../../device/index.js";
 import { useAccount } from "../../hooks/useAccount.js";
 import { formatLogin } from "../../utils/formatPhone.js";
@@ -35,7 +37,7 @@ const ProfileScreen = ({ signOutWarning, deleteWarning }) => {
           onEdit={() => navigation.navigate("EditRider")}
         />
       )}
-      <Card>
+      <Card style={styles.settings}>
         {account.center && (
           <>
             <PickerRow
@@ -66,5 +68,9 @@ const ProfileScreen = ({ signOutWarning, deleteWarning }) => {
     </ScreenFrame>
   );
 };
+
+const styles = StyleSheet.create({
+  settings: { gap: SPACING.small, paddingVertical: SPACING.small },
+});
 
 export default ProfileScreen;

@@ -57,7 +57,11 @@ const SignInCodeScreen = ({ navigation, route }) => {
       <AppText variant="secondary" muted>
         {t("code.sentTo", { login: formatPhone(login) })}
       </AppText>
-      <CodeField control={form.control} onComplete={submit} />
+      <CodeField
+        control={form.control}
+        onEdit={() => form.clearErrors()}
+        onComplete={submit}
+      />
       <ErrorNotice error={error} onRetry={submit} />
     </SignInFrame>
   );
