@@ -1,20 +1,11 @@
-import { mkdirSync } from "node:fs";
 import { createInterface } from "node:readline";
 import cliProgress from "cli-progress";
-import pino from "pino";
-import { systemClock } from "../clock.js";
-import { getDatabasePath, openDatabase } from "../db/connection.js";
 import { getJunctionCount } from "../routing/graph/roadGraph.js";
 import { importRoads } from "../routing/import/roadImport.js";
 import { loadRoadMap } from "../routing/roadMapFile.js";
 import { parseRouteRequest } from "../routing/routeRequest.js";
 import { createRoutingService } from "../routing/routingService.js";
-
-function getDataDirectory() {
-  if (!process.env.DATA_DIR) throw new Error("DATA_DIR is not set.");
-  mkdirSync(process.env.DATA_DIR, { recursive: true, mode: 0o700 });
-  return process.env.DATA_DIR;
-}
+import { getDataDirectory, runWithServices } from "./commandContext.js";
 
 async function runImport(extractPath) {
   const dataDirectory = getDataDirectory();
@@ -38,15 +29,9 @@ async function runImport(extractPath) {
 }
 
 /** Writes one line for each request, so that output and input stay aligned when a request is invalid. */
-async function runRoute() {
-  const dataDirectory = getDataDirectory();
-  const database = openDatabase(getDatabasePath(dataDirectory));
-  const routing = createRoutingService({
-    database,
-    clock: systemClock,
-    roadMap: loadRoadMap(dataDirectory),
-    logger: pino(process.stderr),
-  });
+async function answerRouteRequests({ database, clock, logger }) {
+  const roadMap = loadRoadMap(getDataDirectory());
+  const routing = createRoutingService({ database, clock, roadMap, logger });
   let lineNumber = 0;
   for await (const line of createInterface({
     input: process.stdin,
@@ -61,7 +46,6 @@ async function runRoute() {
     }
     console.log(JSON.stringify(error ? { error } : routing.findRoute(request)));
   }
-  database.close();
 }
 
 export function registerRoadsCommands(program) {
@@ -78,5 +62,5 @@ export function registerRoadsCommands(program) {
     .description(
       'answer each JSON line of stdin: {"from":{lat,lng},"to":{lat,lng},"at"?,"vehicle"?}',
     )
-    .action(runRoute);
+    .action(() => runWithServices(answerRouteRequests));
 }

@@ -1,8 +1,7 @@
 import assert from "node:assert/strict";
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
-import { tmpdir } from "node:os";
+import { readFileSync, rmSync, writeFileSync } from "node:fs";
 import path from "node:path";
-import { afterEach, beforeEach, test } from "node:test";
+import { beforeEach, test } from "node:test";
 import fc from "fast-check";
 import { writeExtract } from "../../../bench/routing/pbfWriter.js";
 import { toOsmElements } from "../../../dev/roads/drawnRoads.js";
@@ -12,11 +11,13 @@ import {
   getRoadMapPath,
   loadRoadMap,
 } from "../../../server/routing/roadMapFile.js";
+import { checkProperty } from "../../support/checkProperty.js";
 import {
   createPoint,
   createRoad,
   createTestRouting,
 } from "../../support/routing.js";
+import { createSandbox } from "../../support/serverProcess.js";
 
 const ROAD = createRoad("0,0 1000,0 1000,1000");
 const BUILDING = {
@@ -26,13 +27,11 @@ const BUILDING = {
 let dataDirectory;
 let extractPath;
 
-beforeEach(() => {
-  dataDirectory = mkdtempSync(path.join(tmpdir(), "labpalam-roads-"));
+beforeEach((context) => {
+  dataDirectory = createSandbox(context).directory;
   extractPath = path.join(dataDirectory, "town.osm.pbf");
   writeExtract(extractPath, toOsmElements([ROAD, BUILDING]));
 });
-
-afterEach(() => rmSync(dataDirectory, { recursive: true }));
 
 function rewriteFile(filePath, transformBytes) {
   writeFileSync(filePath, transformBytes(readFileSync(filePath)));
@@ -130,5 +129,5 @@ test("a map file with any byte changed is refused with the remedy", async () => 
     );
     assert.throws(() => loadRoadMap(dataDirectory), /Run "roads import" again/);
   });
-  fc.assert(property, { seed: 5 });
+  checkProperty(property);
 });

@@ -4,6 +4,7 @@ import { getDistanceMeters } from "@labpalam/rules";
 import fc from "fast-check";
 import { getVehicleProfile } from "../../../server/routing/graph/profiles.js";
 import { createRoadRouter } from "../../../server/routing/search/roadRouter.js";
+import { checkProperty } from "../../support/checkProperty.js";
 import {
   assertCloseTo,
   buildTestRoadMap,
@@ -11,7 +12,6 @@ import {
   createRoad,
 } from "../../support/routing.js";
 
-const PROPERTY_OPTIONS = { seed: 5, numRuns: 200 };
 const BLOCK_METERS = 300;
 const GRID_LINES = [0, 1, 2, 3, 4, 5].map((index) => index * BLOCK_METERS);
 const KMH_BY_HIGHWAY = {
@@ -128,7 +128,7 @@ function assertForAllTrips(assertLeg) {
       expectedSeconds,
     );
   });
-  return fc.assert(property, PROPERTY_OPTIONS);
+  return checkProperty(property);
 }
 
 /** How far the move between two points advances along `street`; 0 when it is not on the street. */

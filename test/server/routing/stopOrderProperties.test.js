@@ -5,9 +5,9 @@ import fc from "fast-check";
 import { findExactStopOrder } from "../../../server/routing/planning/exactStopOrder.js";
 import { findInsertionStopOrder } from "../../../server/routing/planning/insertionStopOrder.js";
 import { listJobStops } from "../../../server/routing/planning/jobStops.js";
+import { checkProperty } from "../../support/checkProperty.js";
 import { createPoint, createTestRouting, NOON } from "../../support/routing.js";
 
-const SEED = 5;
 const START = createPoint(2000, 2000);
 const routing = createTestRouting();
 
@@ -92,7 +92,7 @@ test("up to five jobs, the stop order costs the same as brute force", () => {
       );
     },
   );
-  fc.assert(property, { seed: SEED, numRuns: 60 });
+  checkProperty(property, { numRuns: 60 });
 });
 
 test("the heuristic never travels to a routine stop ahead of an urgent one", () => {
@@ -105,12 +105,12 @@ test("the heuristic never travels to a routine stop ahead of an urgent one", () 
       );
     },
   );
-  fc.assert(property, { seed: SEED, numRuns: 40 });
+  checkProperty(property, { numRuns: 40 });
 });
 
 test("on six jobs with no deadline at risk, the heuristic's runs average within 5% of the shortest", () => {
   const samples = fc.sample(createJobsArbitrary(6, 6), {
-    seed: SEED,
+    seed: 1,
     numRuns: 60,
   });
   const ratios = samples.map((jobs) => {
@@ -134,7 +134,7 @@ function assertForAllRuns(assertRun) {
       jobs,
     );
   });
-  fc.assert(property, { seed: SEED, numRuns: 40 });
+  checkProperty(property, { numRuns: 40 });
 }
 
 test("a run has each remaining step of each job once, pickup first", () => {
