@@ -3,12 +3,7 @@ import {
   parseColomboDate,
   toColomboDate,
 } from "@labpalam/rules";
-import {
-  formatDate,
-  formatMonth,
-  formatShortDate,
-  formatWeekday,
-} from "./formatDate.js";
+import { formatDate, formatMonth, formatWeekday } from "./formatDate.js";
 
 // `period` is "day", "week" or "month", and each `date` is a YYYY-MM-DD date in Colombo.
 
@@ -25,5 +20,5 @@ export function formatPeriod(period, date) {
   if (period === "day") return `${formatWeekday(date)}, ${formatDate(date)}`;
   if (period === "month") return formatMonth(date);
   const { startAt, endAt } = getPeriodRange(period, date);
-  return `${formatShortDate(startAt)} – ${formatDate(endAt - 1)}`;
+  return `${formatDate(startAt)} – ${formatDate(endAt - 1)}`;
 }

@@ -17,7 +17,7 @@ const RiderCard = ({ order }) => {
       {isTracked && <OrderMap order={order} />}
       <ContactRow
         name={rider.name}
-        detail={`${t(`common:vehicles.${rider.vehicle}`)} · ${rider.plate}`}
+        detail={`${rider.plate} · ${t(`common:vehicles.${rider.vehicle}`)}`}
         phone={rider.phone}
       />
       <IconRow icon="star-outline">

@@ -32,6 +32,7 @@ const SampleTypeField = ({ form, path }) => {
     <>
       <ChoiceGroup
         hideLabel
+        columns={3}
         label={t("form.sampleType")}
         options={options}
         value={field.value}

@@ -21,7 +21,7 @@ const TubeListField = ({ control, name }) => {
 
   return (
     <FieldFrame
-      label={t("record.tubes")}
+      label={t("tubes.title")}
       error={translateFieldError(fieldState.error)}
     >
       <View style={[styles.list, { backgroundColor: colors.background }]}>

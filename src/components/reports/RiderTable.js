@@ -16,14 +16,17 @@ const RiderTable = ({ riders }) => {
   const columns = [
     {
       label: t("riders.sla"),
+      flex: 3,
       formatValue: (rider) => formatPercent(rider.slaPercent),
     },
     {
       label: t("riders.pickup"),
+      flex: 5,
       formatValue: (rider) => formatDuration(rider.averagePickupMinutes),
     },
     {
       label: t("riders.rating"),
+      flex: 4,
       formatValue: (rider) => formatRating(rider.averageRating),
     },
   ];
@@ -39,13 +42,13 @@ const RiderTable = ({ riders }) => {
         >
           {t("riders.rider")}
         </AppText>
-        {columns.map(({ label }) => (
+        {columns.map(({ label, flex }) => (
           <AppText
             key={label}
             role="columnheader"
             variant="caption"
             muted
-            style={styles.figure}
+            style={[styles.figure, { flex }]}
           >
             {label}
           </AppText>
@@ -72,12 +75,12 @@ const RiderTable = ({ riders }) => {
               })}
             </AppText>
           </View>
-          {columns.map(({ label, formatValue }) => (
+          {columns.map(({ label, flex, formatValue }) => (
             <AppText
               key={label}
               role="cell"
               variant="secondary"
-              style={styles.figure}
+              style={[styles.figure, { flex }]}
             >
               {formatValue(rider)}
             </AppText>
@@ -94,8 +97,8 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.medium,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
-  name: { flex: 2.4 },
-  figure: { flex: 1, textAlign: "right" },
+  name: { flex: 9 },
+  figure: { textAlign: "right" },
 });
 
 export default RiderTable;

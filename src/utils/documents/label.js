@@ -5,7 +5,7 @@ import { formatDateTime } from "../formatDate.js";
 import { formatSampleSummary } from "../formatSamples.js";
 import { html, Markup, renderDocument } from "./html.js";
 
-// At most 100 mm wide and black only, for a thermal label printer as well as for A4.
+// Within 100 × 150 mm and black only, for a thermal label printer as well as for A4.
 const STYLES = `
   @page { margin: 4mm; }
   main { max-width: 100mm; padding: 3mm; border: 0.5mm solid; border-radius: 2mm; font-size: 9pt; line-height: 1.35; }
@@ -18,12 +18,13 @@ const STYLES = `
   table { width: 100%; border-collapse: collapse; }
   th, td { padding: 1mm 0; border-top: 0.2mm solid; text-align: left; vertical-align: top; }
   th { width: 1%; padding-right: 3mm; font-weight: normal; white-space: nowrap; }
+  td div { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 3; overflow: hidden; }
 `;
 
 const renderRow = (label, value) =>
   html`<tr>
     <th>${label}</th>
-    <td>${value}</td>
+    <td><div>${value}</div></td>
   </tr>`;
 
 /** Resolves to the HTML of the bag label for `order`. */
