@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { PRIORITIES, SECOND_MS } from "@labpalam/rules";
 import { CENTER_POINT, moveNorth } from "../../support/testData.js";
+import { recordLabReceipt } from "../../support/testReceipts.js";
 
 // Each command takes the model and a random integer, which selects its target.
 
@@ -96,6 +97,17 @@ const failJob = ({ jobs }, choice) => {
   });
 };
 
+const returnBag = ({ center, jobs }, choice) =>
+  jobs.length > 0 &&
+  center.request("POST", `/orders/${pickItem(jobs, choice).order.id}/return`);
+
+const receiveBag = async ({ server, center, jobs }, choice) => {
+  if (jobs.length === 0) return;
+  const order = await center.getOrder(pickItem(jobs, choice).order);
+  if (order.receivedAt === null && order.bagOutcome !== "returned")
+    recordLabReceipt(server, order, [{ outcome: "accepted" }]);
+};
+
 const advanceClock = ({ server }, choice) =>
   server.clock.jump(pickItem([5, 45, 61, 200, 700], choice) * SECOND_MS);
 
@@ -115,6 +127,8 @@ export const COMMANDS = {
   scanWrongCode: { weight: 1, run: scanWrongCode },
   cancelOrder: { weight: 2, run: cancelOrder },
   failJob: { weight: 1, run: failJob },
+  returnBag: { weight: 1, run: returnBag },
+  receiveBag: { weight: 1, run: receiveBag },
   advanceClock: { weight: 4, run: advanceClock },
   restartServer: { weight: 1, run: restartServer },
 };
