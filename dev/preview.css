@@ -24,7 +24,7 @@
 
 .preview-side {
   flex: 0 1 660px;
-  max-height: calc(100vh - 32px);
+  height: min(864px, 100vh - 32px);
   overflow-y: auto;
 }
 

@@ -1,11 +1,23 @@
 import { once } from "node:events";
 import net from "node:net";
 import { parseArgs } from "node:util";
-import { LOOPBACK_HOST } from "./server/startDevServer.js";
 
 export const USAGE =
   "Usage: npm run dev -- [--port 3000] [--app-port 8081] [EXTRACT.osm.pbf]";
 const MAX_PORT = 65535;
+
+/** Connecting finds a listener on either loopback address, which binding one address would miss. */
+async function isPortInUse(port) {
+  const socket = net.connect(port, "localhost");
+  try {
+    await once(socket, "connect");
+    return true;
+  } catch {
+    return false;
+  } finally {
+    socket.destroy();
+  }
+}
 
 /** Resolves to the port that the option `optionName` gives, or rejects if it is invalid or in use. */
 async function readFreePort(values, optionName) {
@@ -14,16 +26,10 @@ async function readFreePort(values, optionName) {
     throw new Error(
       `--${optionName} must be an integer from 1 to ${MAX_PORT}, not "${values[optionName]}".`,
     );
-  const probe = net.createServer().listen(port, LOOPBACK_HOST);
-  try {
-    await once(probe, "listening");
-  } catch (error) {
-    if (error.code !== "EADDRINUSE") throw error;
+  if (await isPortInUse(port))
     throw new Error(
       `Port ${port} is in use. Stop the program that holds it, or choose another with --${optionName}.`,
     );
-  }
-  await once(probe.close(), "close");
   return port;
 }
 

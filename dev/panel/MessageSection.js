@@ -9,8 +9,8 @@ const MessageSection = ({ messages }) => (
       {messages.length === 0 && (
         <li>
           <small>
-            Nothing yet. Sign in with any e-mail address or mobile number, and
-            its code appears here.
+            Nothing yet. Sign in with center@example.com, or with any e-mail
+            address or mobile number, and the code appears here.
           </small>
         </li>
       )}

@@ -8,7 +8,7 @@ const SimulationSection = ({ phone, demoRiders }) => {
   const role = useStore(phone.sessionStore, (session) => session.account?.role);
   const hasSocket = useStore(phone.store, (state) => state.openSocketCount > 0);
   const riderRequest = useDevAction(() => postDevJson("/demo-riders"));
-  const playback = useDevAction(() => playEventScript(phone, role));
+  const playback = useDevAction(() => playEventScript(phone));
   const listedRiders = demoRiders.filter(
     (rider) => rider.isActive || rider === demoRiders.at(-1),
   );

@@ -54,6 +54,12 @@
   cursor: pointer;
 }
 
+.panel select {
+  color: inherit;
+  font-weight: 400;
+  text-overflow: ellipsis;
+}
+
 .panel a::after {
   content: " ↗" / "";
 }
@@ -101,7 +107,7 @@
 
 .panel-columns {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(280px, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(260px, 1fr));
   gap: 12px;
 }
 

@@ -1,10 +1,11 @@
 import { fetchDevJson } from "./devClient.js";
 
-/** The scripted realtime emitter: delivers `role`'s script to the app as if the socket had. */
-export async function playEventScript(phone, role) {
-  const { token } = phone.sessionStore.getState();
-  const scripts = await fetchDevJson("/event-scripts");
-  for (const { durationMs, ...event } of scripts[role]) {
+/** The scripted realtime emitter: delivers the signed-in role's script as if the socket had. */
+export async function playEventScript(phone) {
+  const { token, account } = phone.sessionStore.getState();
+  const scriptName = account.center ? `center/${account.center.id}` : "rider";
+  const script = await fetchDevJson(`/event-scripts/${scriptName}`);
+  for (const { durationMs, ...event } of script) {
     if (phone.sessionStore.getState().token !== token) return;
     phone.emitRealtimeEvent(event);
     await new Promise((resolve) => setTimeout(resolve, durationMs));

@@ -1,6 +1,7 @@
 import express from "express";
+import { setSessionCookie } from "../../server/portal/http/session.js";
 import { TEST_LOGINS } from "./demo/demoUsers.js";
-import { createEventScripts } from "./eventScripts.js";
+import { createDeliveryScript, createOfferScript } from "./eventScripts.js";
 import { listPanelOrders } from "./panelOrders.js";
 import { signInWithCode } from "./signInWithCode.js";
 import { verifyRider } from "./verifyRider.js";
@@ -27,11 +28,20 @@ export function createDevRoutes(server, { basemap, messages, simulator }) {
     }),
   );
 
-  router.get("/event-scripts", (_request, response) => {
+  router.get("/event-scripts/rider", (_request, response) => {
+    const [{ id }] = listPanelOrders(services);
+    response.json(createOfferScript(services, services.orders.findOrder(id)));
+  });
+
+  router.get("/event-scripts/center/:id", (request, response) => {
     const order = listPanelOrders(services).find(
-      ({ status }) => status === "delivered",
+      ({ centerId, status }) =>
+        centerId === request.params.id && status === "delivered",
     );
-    response.json(createEventScripts(services, order.id));
+    if (!order) throw new Error("This center has no delivery to replay yet.");
+    response.json(
+      createDeliveryScript(services, services.orders.findOrder(order.id)),
+    );
   });
 
   // A login gets only five codes in ten minutes, so a tab that switches users reuses its tokens.
@@ -42,6 +52,14 @@ export function createDevRoutes(server, { basemap, messages, simulator }) {
     response.json({
       token: isReusable ? previousToken : await signInWithCode(server, login),
     });
+  });
+
+  router.get("/portal/:email", (request, response) => {
+    const { staff } = services;
+    const token = staff.createSession(
+      staff.findMember(request.params.email).id,
+    );
+    setSessionCookie(request, response, token).redirect("/portal");
   });
 
   router.post("/riders/:id/verify", (request, response) => {

@@ -18,7 +18,7 @@ const createStep = (type, data, durationMs = SECOND_MS) => ({
 });
 
 /** An offer for the order record `order`, which then expires. */
-function createRiderScript({ clock, orders }, order) {
+export function createOfferScript({ clock, orders }, order) {
   const { lat, lng } = getStartPosition(getPickupPoint(order));
   const now = clock.now();
   const offer = serializeOffer({
@@ -35,7 +35,7 @@ function createRiderScript({ clock, orders }, order) {
 }
 
 /** Replays a delivered order. The last event is the stored order, so the app's cache ends correct. */
-function createCenterScript({ clock, orders, routing }, order) {
+export function createDeliveryScript({ clock, orders, routing }, order) {
   const deliveredOrder = orders.getDetail(order, "center");
   const { center, hospital, rider, custody } = deliveredOrder;
   const now = toIsoTime(clock.now());
@@ -77,6 +77,10 @@ function createCenterScript({ clock, orders, routing }, order) {
     pickedUpAt: null,
     deliveredAt: null,
     slaMet: null,
+    receivedAt: null,
+    receipt: null,
+    rejectedCount: 0,
+    activity: [],
     rider: null,
     custody: custody.slice(0, 1),
   };
@@ -97,13 +101,4 @@ function createCenterScript({ clock, orders, routing }, order) {
     ...listLegSteps(pickedUpOrder, center, hospital),
     createStep("order.updated", deliveredOrder),
   ];
-}
-
-/** Returns each role's script, built from a delivered order. Nothing is written. */
-export function createEventScripts(services, orderId) {
-  const order = services.orders.findOrder(orderId);
-  return {
-    center: createCenterScript(services, order),
-    rider: createRiderScript(services, order),
-  };
 }

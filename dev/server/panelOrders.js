@@ -15,6 +15,7 @@ export const listPanelOrders = ({ database }) =>
       id: order.id,
       number: order.number,
       status: order.status,
+      centerId: order.centerId,
       networkId: order.networkId,
       batchCode: order.batchCode,
       center: { name: order.centerName, ...getPickupPoint(order) },

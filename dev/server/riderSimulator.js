@@ -6,7 +6,7 @@ import {
   STEP_INTERVAL_MS,
 } from "./simulatedRider.js";
 
-export const POLL_TIMEOUT_MS = 5 * MINUTE_MS;
+const POLL_TIMEOUT_MS = 5 * MINUTE_MS;
 
 /** Runs demo riders, each for one order. `runs` holds their progress, for the panel. */
 export function createRiderSimulator(server) {

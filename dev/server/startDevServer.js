@@ -12,7 +12,7 @@ import { createDevRoutes } from "./devRoutes.js";
 import { createRecordingSenders } from "./recordingSenders.js";
 import { createRiderSimulator } from "./riderSimulator.js";
 
-export const LOOPBACK_HOST = "127.0.0.1";
+const LOOPBACK_HOST = "127.0.0.1";
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
 
 /**

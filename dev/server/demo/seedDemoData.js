@@ -46,12 +46,10 @@ function addNetwork(services, { outline, hospitals, ...details }) {
   networks.saveHospitals(id, hospitals);
   return {
     id,
-    hospitals: networks
-      .listHospitals(id)
-      .map((hospital) => ({
-        ...hospital,
-        deskMember: addDeskMember(services, hospital),
-      })),
+    hospitals: networks.listHospitals(id).map((hospital) => ({
+      ...hospital,
+      deskMember: addDeskMember(services, hospital),
+    })),
   };
 }
 
@@ -125,12 +123,10 @@ export function seedDemoData({ database, clock, secret, logger, roadMap }) {
       .hospitals.find(
         ({ name }) => name === network.hospitals[plan.hospitalIndex].name,
       );
-    // This leaves only the notifications of each center's latest order unread.
+    const rider = records.get(plan.rider);
+    // This leaves only the notifications of each user's latest order unread.
     services.notifications.markRead(center.ownerUserId);
-    seedOrder(services, plan, {
-      center,
-      hospital,
-      rider: records.get(plan.rider),
-    });
+    services.notifications.markRead(rider.userId);
+    seedOrder(services, plan, { center, hospital, rider });
   }
 }
