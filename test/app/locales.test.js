@@ -3,10 +3,13 @@ import { test } from "node:test";
 import { LANGUAGES } from "@labpalam/rules";
 import {
   createKeyUsageCheck,
+  listPortalKeys,
   listRequestedKeys,
   loadTexts,
   removePluralSuffix,
 } from "../support/localeKeys.js";
+
+const SCRIPTS = { si: "Sinhala", ta: "Tamil" };
 
 const englishTexts = loadTexts("en");
 const englishKeys = [...englishTexts.keys()];
@@ -32,6 +35,18 @@ for (const language of LANGUAGES.filter((code) => code !== "en")) {
     );
   });
 
+  // A stray mark from another Indic script is hard to see in a file, and draws as a dotted circle.
+  test(`${language} has no character of another script`, () => {
+    const foreignCharacter = new RegExp(
+      `[^\\p{sc=${SCRIPTS[language]}}\\p{sc=Latin}\\p{sc=Common}\\p{sc=Inherited}]`,
+      "u",
+    );
+    assert.deepEqual(
+      [...texts.keys()].filter((key) => foreignCharacter.test(texts.get(key))),
+      [],
+    );
+  });
+
   test(`${language} uses the same placeholders as English`, () => {
     const mismatchedKeys = englishKeys.filter(
       (key) =>
@@ -44,7 +59,9 @@ for (const language of LANGUAGES.filter((code) => code !== "en")) {
 }
 
 test("every key that the source requests exists", () => {
-  const definedKeys = new Set(englishKeys.map(removePluralSuffix));
+  const definedKeys = new Set(
+    [...englishKeys, ...listPortalKeys()].map(removePluralSuffix),
+  );
   assert.deepEqual(
     listRequestedKeys().filter((key) => !definedKeys.has(key)),
     [],

@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
 const PROJECT_ROOT = path.resolve(import.meta.dirname, "../..");
+const PORTAL_DIRECTORY = path.join(PROJECT_ROOT, "server", "portal");
 const PRODUCT_DIRECTORIES = ["src", "rules", "server"];
 const PLURAL_SUFFIX = /_(zero|one|other)$/;
 const STRING_LITERAL = /["'`]([\w.:-]+)["'`]/g;
@@ -42,8 +43,28 @@ export function loadTexts(language) {
   return new Map(entries);
 }
 
+/** The hospital portal is in English only. */
+export function listPortalKeys() {
+  const texts = JSON.parse(
+    readFileSync(path.join(PORTAL_DIRECTORY, "locales", "en.json"), "utf8"),
+  );
+  return flattenTexts(texts, []).map(([key]) => `portal:${key}`);
+}
+
 export function removePluralSuffix(key) {
   return key.replace(PLURAL_SUFFIX, "");
+}
+
+function readSource(filePath) {
+  const code = readFileSync(filePath, "utf8");
+  const defaultNamespace = filePath.startsWith(PORTAL_DIRECTORY)
+    ? "portal"
+    : "common";
+  const namespace = NAMESPACE_HOOK.exec(code)?.[1] ?? defaultNamespace;
+  return {
+    code,
+    addNamespace: (key) => (key.includes(":") ? key : `${namespace}:${key}`),
+  };
 }
 
 function readSources() {
@@ -52,24 +73,16 @@ function readSources() {
     return readdirSync(directory, { recursive: true })
       .filter(
         (filePath) =>
-          filePath.endsWith(".js") && !filePath.includes("node_modules"),
+          /\.(js|eta)$/.test(filePath) && !filePath.includes("node_modules"),
       )
-      .map((filePath) => readFileSync(path.join(directory, filePath), "utf8"));
+      .map((filePath) => readSource(path.join(directory, filePath)));
   });
-}
-
-function addNamespace(key, source) {
-  return key.includes(":")
-    ? key
-    : `${NAMESPACE_HOOK.exec(source)?.[1] ?? "common"}:${key}`;
 }
 
 /** Returns the keys that the source passes to `t` as string literals. */
 export function listRequestedKeys() {
-  return readSources().flatMap((source) =>
-    listFirstGroups(source, TRANSLATION_CALL).map((key) =>
-      addNamespace(key, source),
-    ),
+  return readSources().flatMap(({ code, addNamespace }) =>
+    listFirstGroups(code, TRANSLATION_CALL).map(addNamespace),
   );
 }
 
@@ -88,17 +101,17 @@ function createKeyPattern(template) {
 export function createKeyUsageCheck() {
   const literals = new Set();
   const patterns = [];
-  for (const source of readSources()) {
-    for (const literal of listFirstGroups(source, STRING_LITERAL)) {
+  for (const { code, addNamespace } of readSources()) {
+    for (const literal of listFirstGroups(code, STRING_LITERAL)) {
       literals
-        .add(addNamespace(literal, source))
+        .add(addNamespace(literal))
         .add(`validation:${literal}`)
         .add(`errors:${literal}`);
     }
-    for (const template of listFirstGroups(source, TEMPLATE_LITERAL)) {
+    for (const template of listFirstGroups(code, TEMPLATE_LITERAL)) {
       const emptiedTemplate = template.replace(/\$\{[^}]*\}/g, "${}");
       if (/\w\.|\.\w/.test(emptiedTemplate))
-        patterns.push(createKeyPattern(addNamespace(emptiedTemplate, source)));
+        patterns.push(createKeyPattern(addNamespace(emptiedTemplate)));
     }
   }
   return (key) =>

@@ -24,7 +24,10 @@ const DialogFrame = ({ visible, title, onDismiss, actions, children }) => {
             overlayAccessibilityLabel={t("dismiss")}
             contentContainerStyle={[
               styles.surface,
-              { backgroundColor: colors.surface },
+              {
+                backgroundColor: colors.surface,
+                borderColor: colors.outlineVariant,
+              },
             ]}
           >
             <View
@@ -65,6 +68,7 @@ const styles = StyleSheet.create({
     width: "90%",
     maxWidth: 420,
     maxHeight: "92%",
+    borderWidth: 1,
     borderRadius: RADIUS.card,
   },
   dialog: {

@@ -14,12 +14,11 @@ const VERIFICATION_STYLES = {
 
 const RiderIdentityCard = ({ rider, onEdit }) => {
   const { t } = useTranslation("profile");
-  const vehicle = t(`common:vehicles.${rider.vehicle}`);
 
   return (
     <IdentityCard
       name={rider.name}
-      detail={`${vehicle} · ${rider.plate}`}
+      detail={t(`common:vehicles.${rider.vehicle}`)}
       onEdit={onEdit}
     >
       <Pill
@@ -27,6 +26,7 @@ const RiderIdentityCard = ({ rider, onEdit }) => {
         {...VERIFICATION_STYLES[rider.verificationStatus]}
       />
       <IconRow icon="business-outline">{rider.networkName}</IconRow>
+      <IconRow icon="card-outline">{rider.plate}</IconRow>
       <IconRow icon="call-outline">{formatPhone(rider.phone)}</IconRow>
       {rider.trainedOn !== null && (
         <IconRow icon="school-outline">

@@ -6,10 +6,9 @@ import { useServerNow } from "../../hooks/useServerNow.js";
 import { getServerNow } from "../../services/serverClock.js";
 import { requestSignInCode } from "../../services/signInService.js";
 import { showToast } from "../../stores/toastStore.js";
+import AppText from "../common/AppText.js";
 import Button from "../common/Button.js";
 import ErrorNotice from "../common/ErrorNotice.js";
-import AppText from "../common/AppText.js";
-import { StyleSheet } from "react-native";
 
 const RESEND_DELAY_SECONDS = 60;
 
@@ -30,7 +29,7 @@ const ResendCodeButton = ({ login }) => {
 
   if (elapsedSeconds < RESEND_DELAY_SECONDS) {
     return (
-      <AppText variant="secondary" muted centered style={styles.countdown}>
+      <AppText variant="secondary" muted>
         {t("code.resendIn", { seconds: RESEND_DELAY_SECONDS - elapsedSeconds })}
       </AppText>
     );
@@ -48,10 +47,5 @@ const ResendCodeButton = ({ login }) => {
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  // As tall as the button that replaces it.
-  countdown: { paddingVertical: 14 },
-});
 
 export default ResendCodeButton;

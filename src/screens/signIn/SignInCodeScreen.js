@@ -44,14 +44,7 @@ const SignInCodeScreen = ({ navigation, route }) => {
       }
       title={t("code.title")}
       footer={
-        <>
-          <Button
-            label={t("code.verify")}
-            loading={isPending}
-            onPress={submit}
-          />
-          <ResendCodeButton login={login} />
-        </>
+        <Button label={t("code.verify")} loading={isPending} onPress={submit} />
       }
     >
       <AppText variant="secondary" muted>
@@ -63,6 +56,7 @@ const SignInCodeScreen = ({ navigation, route }) => {
         onComplete={submit}
       />
       <ErrorNotice error={error} onRetry={submit} />
+      <ResendCodeButton login={login} />
     </SignInFrame>
   );
 };
