@@ -4,6 +4,7 @@ import { alerts, tapNotification } from "./alerts.js";
 import { showCode, useCameraPermission } from "./camera.js";
 import { config } from "./config.js";
 import { files } from "./files.js";
+import "./fonts.css";
 import { emitFix, location } from "./location.js";
 import LeafletMapView from "./map/LeafletMapView.js";
 import { InterruptibleRequest, network } from "./network.js";
