@@ -3,7 +3,7 @@
 const SRI_LANKA_BOUNDS = { south: 5.8, west: 79.5, north: 9.95, east: 82 };
 const MIN_SPAN_DEGREES = 0.008;
 // Leaves room for the image of a marker at the edge of the content.
-const SPAN_MULTIPLIER = 1.6;
+const SPAN_MULTIPLIER = 1.8;
 
 /** Returns each polygon of a GeoJSON Polygon or MultiPolygon as `[outline, ...holes]`. */
 export function listPolygonRings({ type, coordinates }) {
