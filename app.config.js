@@ -1,3 +1,5 @@
+import { env } from "node:process";
+
 const BRAND_COLOR = "#0071ce";
 const DARK_BRAND_COLOR = "#12304d";
 const APPLICATION_ID = "lk.labpalam.app";
@@ -16,7 +18,7 @@ const {
   SENTRY_DSN = "",
   SENTRY_ORG,
   SENTRY_PROJECT,
-} = process.env;
+} = env;
 
 if (!/^https?:\/\/[^/\s]+\/?$/.test(API_URL)) {
   throw new Error(

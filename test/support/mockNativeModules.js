@@ -37,3 +37,8 @@ jest.mock("expo-secure-store", () => {
     deleteItemAsync: async (key) => items.delete(key),
   };
 });
+
+jest.mock("expo-notifications", () => ({
+  setNotificationHandler: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+}));
