@@ -2,7 +2,7 @@ import { createLogger } from "./logger.js";
 import { loadSettings } from "./settings.js";
 import { startServer } from "./startServer.js";
 
-const logger = createLogger(process.stdout.fd);
+const logger = createLogger(process.stdout);
 
 // Node's own report would print every property of the error, which can hold a user's input.
 process.on("uncaughtException", (error) => {

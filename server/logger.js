@@ -9,14 +9,14 @@ const serializeError = (error) => ({
   stack: error?.stack,
 });
 
-/** Writes JSON lines to `fileDescriptor`. */
-export const createLogger = (fileDescriptor) => {
-  const destination = pino.destination({
-    dest: fileDescriptor,
-    maxLength: MAX_BUFFERED_BYTES,
-  });
-  // Without a listener, a log write to a full disk would end the process.
-  destination.on("error", () => {});
+/** Writes JSON lines to `stream`. A full disk or a stalled reader costs log lines, never requests. */
+export const createLogger = (stream) => {
+  stream.on("error", () => {});
+  const destination = {
+    write(line) {
+      if (stream.writableLength < MAX_BUFFERED_BYTES) stream.write(line);
+    },
+  };
   return pino(
     {
       base: null,

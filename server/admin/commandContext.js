@@ -22,7 +22,7 @@ export const runWithServices = async (action) => {
       createDirectoryServices({
         database,
         clock: systemClock,
-        logger: createLogger(process.stderr.fd),
+        logger: createLogger(process.stderr),
       }),
     );
   } finally {

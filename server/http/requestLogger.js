@@ -10,13 +10,14 @@ export const logFailuresOnly = (_request, response, next) => {
  */
 export const createRequestLogger = (logger) => (request, response, next) => {
   const startedAt = performance.now();
+  // Express resets baseUrl when an error leaves a router.
   const mountPath = request.baseUrl;
   response.on("finish", () => {
     if (response.locals.logsFailuresOnly && response.statusCode < 400) return;
     logger.info(
       {
         method: request.method,
-        route: mountPath + (request.route?.path ?? "/*"),
+        route: (request.baseUrl || mountPath) + (request.route?.path ?? "/*"),
         status: response.statusCode,
         errorCode: response.locals.errorCode,
         durationMs: Math.round(performance.now() - startedAt),

@@ -26,6 +26,9 @@ export const createSmsGateway = (urlTemplate) => ({
       // A redirect to a login page would otherwise count as a sent message.
       redirect: "manual",
       signal: AbortSignal.timeout(SEND_TIMEOUT_MS),
+    }).catch((error) => {
+      // fetch wraps the error that has the useful code, such as ECONNREFUSED.
+      throw error.cause ?? error;
     });
     await response.body?.cancel();
     if (!response.ok) {
