@@ -11,6 +11,7 @@ export const startSmtpServer = async (
   const mails = [];
   const smtpServer = new SMTPServer({
     authOptional: true,
+    disabledCommands: ["STARTTLS"],
     disableReverseLookup: true,
     closeTimeout: 1,
     async onData(stream, session, reply) {
