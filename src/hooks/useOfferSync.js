@@ -29,7 +29,7 @@ export function useOfferSync() {
     queryKey: ["offer"],
     queryFn: refreshOffer,
     enabled: onDuty,
-    staleTime: 0,
+    refetchOnWindowFocus: "always",
   });
   useRealtimeEvent("offer.new", openOffer);
   useRealtimeEvent("offer.expired", ({ id }) => closeOffer(id));

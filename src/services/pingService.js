@@ -24,6 +24,8 @@ let isProcessPrepared = false;
 
 const getAccount = () => useSessionStore.getState().account;
 
+const isOnDuty = () => getAccount()?.rider?.onDuty === true;
+
 function isPingDue() {
   const { lastAttemptAt } = useTrackingStore.getState();
   // The absolute value keeps pings going when the phone's clock is set back.
@@ -53,9 +55,11 @@ async function sendPing(fix) {
   const account = getAccount();
   const updateOffer = createOfferUpdater();
   const { offer, onDuty, jobIds } = await postPing(createPing(fix));
-  // The reply predates a sign-out or a change of duty. The next ping's reply is current.
-  if (getAccount() !== account) return;
+  // The rider signed out or went off duty while the ping was in flight.
+  if (getAccount()?.id !== account.id || !isOnDuty()) return;
   if (!onDuty) {
+    // A changed account may be on duty again. The next ping's reply settles it.
+    if (getAccount() !== account) return;
     await updateAccount({ rider: { ...account.rider, onDuty } });
     await stopTracking();
     return;
@@ -71,7 +75,7 @@ async function sendPing(fix) {
 
 async function processFixes(fixes) {
   await restoreSession();
-  if (!getAccount()?.rider?.onDuty) {
+  if (!isOnDuty()) {
     await stopTracking();
     return;
   }

@@ -2,8 +2,11 @@ import { createStore } from "zustand/vanilla";
 
 export const RETRY_DELAY_MS = 15_000;
 
-// Only these statuses are a verdict on the entry. After any other error it is sent again.
 const REFUSAL_STATUSES = [403, 404, 413, 422];
+
+// Only the API's own verdict is final. A proxy's error page has the code "internal_error".
+const isRefusal = ({ status, code }) =>
+  REFUSAL_STATUSES.includes(status) && code !== "internal_error";
 
 /**
  * @typedef {object} QueueEntry
@@ -70,7 +73,7 @@ export function createScanQueue({ storage, storageKey, sendEntry, onRefusal }) {
     try {
       await sendEntry(entry);
     } catch (error) {
-      if (!REFUSAL_STATUSES.includes(error.status)) return false;
+      if (!isRefusal(error)) return false;
       if (!entry.isAuditOnly) {
         await markRefused(entry.requestId, error);
         await onRefusal(entry, error);

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { beforeEach, test } from "node:test";
 import { setImmediate as flushPromises } from "node:timers/promises";
+import { createApiError } from "../../src/services/apiError.js";
 import {
   createScanQueue,
   RETRY_DELAY_MS,
@@ -101,6 +102,22 @@ for (const status of [null, 401, 408, 429, 500, 503]) {
     assert.deepEqual(sentIds, ["A pickup", "A pickup"]);
   });
 }
+
+test("a proxy's 404 page is not taken for a refusal", async () => {
+  const { queue, getEntries } = createFixture({
+    respond: () =>
+      Promise.reject(
+        createApiError({
+          response: { status: 404, data: "<h1>Not Found</h1>" },
+        }),
+      ),
+  });
+
+  await queue.addEntry(createEntry("A", "pickup"));
+  await flushPromises();
+
+  assert.deepEqual(getEntries(), [createEntry("A", "pickup")]);
+});
 
 test("an unanswered entry holds back its own job and no other", async () => {
   const { queue, sentIds } = createFixture({

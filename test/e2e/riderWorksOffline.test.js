@@ -19,7 +19,7 @@ const WAITING_TEXT = /waiting to send/;
 /** Scans one minute later than the previous scan, and resolves to the custody event to expect. */
 async function scanNextMinute({ server, phone }, order, step) {
   await server.clock.advance(MINUTE_MS);
-  await page.clock.setFixedTime(server.clock.now());
+  await phone.page.clock.setFixedTime(server.clock.now());
   await scanBag(phone, order, step);
   const { lat, lng } = step === "pickup" ? order.center : order.hospital;
   return {
@@ -88,7 +88,7 @@ test("a scan that times out while online survives a restart and is retried with 
 
 test("scans of two jobs, and one added during the replay, each land once with their own time", async (t) => {
   const scenario = await startWithJob(t);
-  const { center, phone, order: firstOrder } = scenario;
+  const { center, phone, page, order: firstOrder } = scenario;
   const secondOrder = await createAssignedOrder(scenario);
   const thirdOrder = await createAssignedOrder(scenario);
   await waitForText(page, "Then 5 more stops");

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useBatchScan } from "../../hooks/useBatchScan.js";
+import { formatRefusal } from "../../utils/formatRefusal.js";
 import Notice from "../common/Notice.js";
 import CodeScanner from "../scanner/CodeScanner.js";
 import ScanErrorCard from "./ScanErrorCard.js";
@@ -31,7 +32,7 @@ const BatchScanner = ({ job, step }) => {
       )}
       {refusal && (
         <ScanErrorCard
-          message={t(`errors:${refusal.code}`, refusal.details)}
+          message={formatRefusal(refusal)}
           onRetry={POSITION_REFUSAL_CODES.includes(refusal.code) && retryScan}
         />
       )}

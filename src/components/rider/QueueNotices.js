@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { useScanQueue } from "../../hooks/useScanQueue.js";
 import { formatTime } from "../../utils/formatDate.js";
 import { isUnsentEntry } from "../../utils/queuedJob.js";
+import { formatRefusal } from "../../utils/formatRefusal.js";
 import Notice from "../common/Notice.js";
 
 /** The refused and unsent queue entries of one job, or of every job when `orderId` is omitted. */
@@ -29,7 +30,7 @@ const QueueNotices = ({ orderId }) => {
           role="alert"
           tone="red"
           title={t(`queue.refused.${action}`, { number: orderNumber })}
-          message={t(`errors:${refusal.code}`, refusal.details)}
+          message={formatRefusal(refusal)}
           action={{
             label: t("common:dismiss"),
             onPress: () => dismissEntry(requestId),

@@ -12,21 +12,21 @@ const StopHeading = ({ stop: { job, step, destination, expectedAt } }) => {
 
   return (
     <>
+      <View style={styles.topRow}>
+        <Pill label={t(`run.steps.${step}`)} {...STEP_APPEARANCE[step]} />
+        {expectedAt !== null && (
+          <AppText variant="secondary" muted>
+            {t("run.expectedAt", { time: formatTime(expectedAt) })}
+          </AppText>
+        )}
+      </View>
+      <OrderFlags large order={job} />
       <View>
-        <View style={styles.topRow}>
-          <Pill label={t(`run.steps.${step}`)} {...STEP_APPEARANCE[step]} />
-          {expectedAt !== null && (
-            <AppText variant="secondary" muted>
-              {t("run.expectedAt", { time: formatTime(expectedAt) })}
-            </AppText>
-          )}
-        </View>
         <AppText variant="title">{destination.name}</AppText>
         {Boolean(destination.address) && (
           <AppText muted>{destination.address}</AppText>
         )}
       </View>
-      <OrderFlags large order={job} />
     </>
   );
 };
@@ -38,7 +38,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "space-between",
     gap: SPACING.small,
-    marginBottom: SPACING.small,
   },
 });
 

@@ -37,20 +37,22 @@ const Viewfinder = ({ barcodeTypes, hint, hasPermission, onCode, onError }) => {
       )}
       <View style={styles.overlay}>
         <View style={styles.frame} />
-        <AppText centered color={FIXED_COLORS.onScanner}>
-          {hint}
-        </AppText>
-        <View style={[styles.torch, isTorchOn && styles.torchOn]}>
-          <IconButton
-            icon={isTorchOn ? "flashlight" : "flashlight-outline"}
-            label={isTorchOn ? t("torchOff") : t("torchOn")}
-            color={
-              isTorchOn
-                ? FIXED_COLORS.scannerBackground
-                : FIXED_COLORS.onScanner
-            }
-            onPress={() => setIsTorchOn(!isTorchOn)}
-          />
+        <View style={styles.controls}>
+          <AppText color={FIXED_COLORS.onScanner} style={styles.hint}>
+            {hint}
+          </AppText>
+          <View style={[styles.torch, isTorchOn && styles.torchOn]}>
+            <IconButton
+              icon={isTorchOn ? "flashlight" : "flashlight-outline"}
+              label={isTorchOn ? t("torchOff") : t("torchOn")}
+              color={
+                isTorchOn
+                  ? FIXED_COLORS.scannerBackground
+                  : FIXED_COLORS.onScanner
+              }
+              onPress={() => setIsTorchOn(!isTorchOn)}
+            />
+          </View>
         </View>
       </View>
     </View>
@@ -80,6 +82,13 @@ const styles = StyleSheet.create({
     borderColor: FIXED_COLORS.scannerFrame,
     boxShadow: `0 0 0 700px ${FIXED_COLORS.scannerOverlay}`,
   },
+  controls: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.medium,
+    width: FRAME_SIZE,
+  },
+  hint: { flex: 1 },
   torch: {
     borderWidth: 1,
     borderRadius: RADIUS.round,

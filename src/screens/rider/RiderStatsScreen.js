@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import EmptyState from "../../components/common/EmptyState.js";
+import Notice from "../../components/common/Notice.js";
 import PagedList from "../../components/common/PagedList.js";
 import QueryBoundary from "../../components/common/QueryBoundary.js";
 import ScreenFrame from "../../components/common/ScreenFrame.js";
@@ -50,7 +50,7 @@ const RiderStatsScreen = () => {
             header={<StatsSummary stats={stats} />}
             renderItem={renderJob}
             empty={
-              <EmptyState
+              <Notice
                 icon="cube-outline"
                 title={t("stats.emptyTitle")}
                 message={t("stats.emptyMessage")}
