@@ -1,5 +1,5 @@
 import { normalizeSearchText } from "../../orders/searchText.js";
-import { getPageRange, PAGE_SIZE } from "../listQuery.js";
+import { getPageRange } from "../listQuery.js";
 import { getOrderRow } from "../orderRow.js";
 
 /** The exceptions by severity, then every live order. */
@@ -10,7 +10,7 @@ export const BOARD_SECTIONS = [
   "late",
   "live",
 ];
-const OVERVIEW_ROW_COUNT = 8;
+const OVERVIEW_ROW_COUNT = 5;
 
 export const createBoardService = ({ database, clock, orders, silence }) => {
   const prepareSection = (condition, sortColumn) =>
@@ -51,7 +51,7 @@ export const createBoardService = ({ database, clock, orders, silence }) => {
     const sections = BOARD_SECTIONS.map((name) => {
       const items = listSectionItems(name, filter);
       const range = query.section
-        ? getPageRange(query.page, items.length, PAGE_SIZE)
+        ? getPageRange(query.page, items.length)
         : getPageRange(1, items.length, OVERVIEW_ROW_COUNT);
       const isShown = !query.section || query.section === name;
       const shownItems = isShown

@@ -46,7 +46,7 @@ bag.addEventListener("click", (event) => {
 
 bag.addEventListener("htmx:after:settle", ({ target }) => {
   if (target === bag)
-    bag.querySelector(".field-error")?.scrollIntoView({ block: "center" });
+    bag.querySelector(".field-error")?.scrollIntoView({ block: "nearest" });
 });
 
 document.addEventListener("keydown", (event) => {

@@ -128,10 +128,11 @@ kbd {
 @media (min-height: 700px) and (min-width: 701px) {
   .scanner {
     position: sticky;
-    top: 60px;
+    top: 68px;
+    outline: 8px solid var(--page);
     z-index: 1;
   }
   html {
-    scroll-padding: 250px 0 90px;
+    scroll-padding: 260px 0 110px;
   }
 }

@@ -148,13 +148,13 @@ tr > :last-child {
   padding-right: 20px;
 }
 .rider-column {
-  width: 26%;
+  width: 34%;
 }
 .vehicle-column {
   min-width: 140px;
 }
-.rating-column {
-  min-width: 100px;
+.verification-column {
+  width: 30%;
 }
 
 @media (max-width: 700px) {
