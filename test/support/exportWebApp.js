@@ -2,11 +2,5 @@
 import { runExpo } from "../../dev/runExpo.js";
 import { WEB_EXPORT_DIRECTORY } from "./browser/serveWebApp.js";
 
-runExpo([
-  "export",
-  "dev",
-  "--platform",
-  "web",
-  "--output-dir",
-  WEB_EXPORT_DIRECTORY,
-]);
+const options = ["--platform", "web", "--output-dir", WEB_EXPORT_DIRECTORY];
+runExpo(["export", ...options, "dev"]);
