@@ -28,6 +28,8 @@ test("a secure store that throws at launch gives sign-in, and queued scans are k
   await phone.setControls({ tokenStoreFails: true });
   await phone.restartApp();
   await waitForText(page, "Sign in or register");
+  // The app reports the failure. Left in `errors`, the report would fail this test.
+  assert.match(phone.errors.pop(), /keychain is unavailable/);
   await phone.setControls({ offline: false, tokenStoreFails: false });
   await Promise.all([
     page.waitForResponse("**/scans"),

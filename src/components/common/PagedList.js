@@ -35,6 +35,8 @@ const PagedList = ({ query, renderItem, empty, header }) => {
           ListEmptyComponent={empty}
           ListFooterComponent={renderFooter()}
           onEndReached={loadNextPage}
+          onEndReachedThreshold={2}
+          windowSize={7}
           refreshControl={<PullToRefresh onRefresh={query.refetch} />}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"

@@ -2,11 +2,9 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { centerUpdateSchema } from "@labpalam/rules";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import ConfirmDialog from "../../components/common/ConfirmDialog.js";
-import FormFrame from "../../components/common/FormFrame.js";
+import ProfileEditFrame from "../../components/profile/ProfileEditFrame.js";
 import CenterFields from "../../components/registration/CenterFields.js";
 import { useAccount } from "../../hooks/useAccount.js";
-import { useProfileEdit } from "../../hooks/useProfileEdit.js";
 import { updateCenter } from "../../services/accountService.js";
 import { listNetworks, NETWORK_KEYS } from "../../services/networkService.js";
 import { queryClient } from "../../services/queryClient.js";
@@ -36,28 +34,22 @@ const EditCenterScreen = () => {
         ({ status, coversCenter }) => status === "approved" && !coversCenter,
       )
       .map(({ name }) => name);
-    return lostNames.length > 0
-      ? t("edit.approvalsMessage", { networks: lostNames.join(", ") })
-      : null;
+    if (lostNames.length === 0) return null;
+    return {
+      title: t("edit.approvalsTitle"),
+      message: t("edit.approvalsMessage", { networks: lostNames.join(", ") }),
+    };
   };
 
-  const { submission, isSaved, dialogProps } = useProfileEdit({
-    form,
-    getWarning,
-    saveValues: saveCenter,
-  });
-
   return (
-    <FormFrame
-      title={t("edit.title")}
-      control={form.control}
-      submission={submission}
-      isSaved={isSaved}
+    <ProfileEditFrame
+      form={form}
+      getWarning={getWarning}
+      saveValues={saveCenter}
       trailingFields={["lat", "lng"]}
     >
       <CenterFields control={form.control} />
-      <ConfirmDialog title={t("edit.approvalsTitle")} {...dialogProps} />
-    </FormFrame>
+    </ProfileEditFrame>
   );
 };
 
