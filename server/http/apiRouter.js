@@ -57,17 +57,17 @@ export const createApiRouter = ({ routes, sessions, limits }) => {
   const compressReply = compression();
   const parseJsonBody = express.json({ limit: limits.maxBodyBytes });
   const limitByAccount = createAccountLimiter(limits.requestsPerAccount);
-  const createGuards = (access) =>
+  // The token is checked after the body arrives, so that a slow request cannot outlive its session.
+  const createMiddleware = (access) =>
     access === "public"
-      ? createAddressLimiter(limits.publicRequestsPerAddress)
-      : [createAuthorizer(access, sessions), limitByAccount];
+      ? [createAddressLimiter(limits.publicRequestsPerAddress), parseJsonBody]
+      : [parseJsonBody, createAuthorizer(access, sessions), limitByAccount];
 
   for (const route of routes) {
     router[route.method](
       route.path,
       route.isHighFrequency ? logFailuresOnly : compressReply,
-      createGuards(route.access),
-      parseJsonBody,
+      createMiddleware(route.access),
       createHandler(route),
     );
   }

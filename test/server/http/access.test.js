@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { once } from "node:events";
 import { readFileSync } from "node:fs";
+import http from "node:http";
 import { test } from "node:test";
 import { createApiClient } from "../../../dev/server/apiClient.js";
 import {
@@ -129,6 +130,25 @@ for (const [routeKey, expectedStatuses] of Object.entries(EXPECTED_STATUSES)) {
     assert.deepEqual(await readOwnersState(scenario), initialState);
   });
 }
+
+test("a request whose body arrives after sign-out is refused", async (t) => {
+  const { server, center } = await startScenario(t);
+  const request = http.request(`${server.url}/api/center`, {
+    method: "PATCH",
+    headers: {
+      Authorization: `Bearer ${center.token}`,
+      "Content-Type": "application/json",
+      Expect: "100-continue",
+    },
+  });
+  await once(request, "continue");
+  await center.post("/sign-out");
+  const [response] = await once(
+    request.end(JSON.stringify({ contactName: "Night Desk" })),
+    "response",
+  );
+  assert.equal(response.resume().statusCode, 401);
+});
 
 test("the walk covers every socket event", () => {
   const source = readFileSync(

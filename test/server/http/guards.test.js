@@ -1,12 +1,12 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { LIMITS, MINUTE_MS } from "@labpalam/rules";
-import { createApiClient } from "../../../dev/server/apiClient.js";
 import { GUARD_LIMITS } from "../../../server/guardLimits.js";
 import {
   assertFieldError,
   assertRefusal,
 } from "../../support/assertRefusal.js";
+import { requestCode } from "../../support/requestCode.js";
 import { CENTER_POINT, createDraft } from "../../support/testData.js";
 import { startScenario, startTestServer } from "../../support/testServer.js";
 import { signIn } from "../../support/testUsers.js";
@@ -30,14 +30,6 @@ const collectStatuses = async (requestCount, sendRequest) => {
     statuses.push((await sendRequest(index)).status);
   return statuses;
 };
-
-const requestCode = (server, login, headers) =>
-  createApiClient(server.url).request(
-    "POST",
-    "/sign-in/code",
-    { login },
-    headers,
-  );
 
 const requestCodesWithForwardedAddresses = (server) =>
   collectStatuses(3, (index) =>

@@ -8,6 +8,7 @@ import {
   assertFieldError,
   assertRefusal,
 } from "../../support/assertRefusal.js";
+import { requestCode } from "../../support/requestCode.js";
 import { countRows } from "../../support/countRows.js";
 import {
   createAssignedOrder,
@@ -50,9 +51,6 @@ const startWithAlert = async (t, senders) => {
   });
   return scenario.server;
 };
-
-const requestCode = (server, login) =>
-  createApiClient(server.url).request("POST", "/sign-in/code", { login });
 
 for (const [outageName, outage] of Object.entries(OUTAGES)) {
   test(`an order is delivered while the push sender is ${outageName}`, async (t) => {

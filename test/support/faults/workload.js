@@ -6,9 +6,13 @@ import { CENTER_POINT } from "../testData.js";
 
 const MICRODEGREES_PER_DEGREE = 1e6;
 
-/** fetch reports a refused or broken connection as a TypeError with a cause. */
+/**
+ * fetch reports a refused or broken connection as a TypeError with a cause. Under
+ * "Connection: close" it accepts a reply that a kill truncated, which then fails to parse.
+ */
 const isConnectionError = (error) =>
-  error instanceof TypeError && error.cause !== undefined;
+  (error instanceof TypeError && error.cause !== undefined) ||
+  error instanceof SyntaxError;
 
 /**
  * Each `{center, rider}` of `teams` orders, pings, accepts and scans without pause, and
