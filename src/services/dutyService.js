@@ -13,6 +13,9 @@ export async function setDuty(onDuty) {
       channelName: i18n.t("rider:alerts.channel"),
     });
   await updateAccount({ rider: await putDuty(onDuty) });
+  // A rider who grants the permission again was on duty already, so nothing changed.
+  if (onDuty && useTrackingStore.getState().isLocationBlocked)
+    await startTracking();
 }
 
 /** Resolves to false when the permission is missing or the system refuses to start the updates. */

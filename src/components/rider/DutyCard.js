@@ -56,7 +56,7 @@ const DutyCard = ({ isOnDuty, duty }) => {
         />
       </View>
       <ErrorNotice error={duty.error} onRetry={toggleDuty} />
-      {isOnDuty && <TrackingNotices />}
+      {isOnDuty && <TrackingNotices onAllowLocation={duty.requestOnDuty} />}
     </Card>
   );
 };

@@ -1,7 +1,14 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 import Button from "../common/Button.js";
 import TextField from "../common/TextField.js";
+
+// Codes are Latin letters and digits, and the usual keyboard may be Sinhala or Tamil.
+const LATIN_KEYBOARD = Platform.select({
+  ios: "ascii-capable",
+  android: "visible-password",
+});
 
 /** `children` sit directly under the field, where the keyboard does not cover them. */
 const CodeEntryForm = ({
@@ -34,6 +41,7 @@ const CodeEntryForm = ({
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
+        keyboardType={LATIN_KEYBOARD}
         enterKeyHint="done"
         submitBehavior="submit"
       />

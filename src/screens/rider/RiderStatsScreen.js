@@ -1,7 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import Notice from "../../components/common/Notice.js";
+import AppText from "../../components/common/AppText.js";
+import Card from "../../components/common/Card.js";
 import PagedList from "../../components/common/PagedList.js";
 import QueryBoundary from "../../components/common/QueryBoundary.js";
 import ScreenFrame from "../../components/common/ScreenFrame.js";
@@ -50,11 +51,14 @@ const RiderStatsScreen = () => {
             header={<StatsSummary stats={stats} />}
             renderItem={renderJob}
             empty={
-              <Notice
-                icon="cube-outline"
-                title={t("stats.emptyTitle")}
-                message={t("stats.emptyMessage")}
-              />
+              <Card>
+                <AppText bold centered>
+                  {t("stats.emptyTitle")}
+                </AppText>
+                <AppText variant="secondary" muted centered>
+                  {t("stats.emptyMessage")}
+                </AppText>
+              </Card>
             }
           />
         )}
