@@ -2,10 +2,12 @@ import { matchesBatchCheck } from "./batchCode.js";
 import { getDistanceMeters, isNullIsland } from "./geography.js";
 import { DELIVERY_RADIUS_METERS } from "./limits.js";
 
-/** Returns the scan step that `job` awaits, or null. An unaccounted bag can still be delivered. */
+/** Returns the scan step that `job` awaits, or null. An unaccounted or lost bag can still be delivered. */
 export const getNextScanStep = (job) => {
   if (job.status === "assigned") return "pickup";
-  return job.status === "picked_up" || job.unaccounted ? "delivery" : null;
+  const isDeliverable =
+    job.status === "picked_up" || job.unaccounted || job.bagOutcome === "lost";
+  return isDeliverable ? "delivery" : null;
 };
 
 export const hasPosition = (scan) =>

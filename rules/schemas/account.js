@@ -6,7 +6,7 @@ import {
 } from "../contacts.js";
 import { LANGUAGES, OPTIONAL_NOTIFICATION_KINDS } from "../enums.js";
 import { LIMITS } from "../limits.js";
-import { idSchema, pageSizeSchema } from "./fields.js";
+import { createListSchema, idSchema, pageSizeSchema } from "./fields.js";
 
 export const emailSchema = z
   .string()
@@ -65,5 +65,5 @@ export const notificationListSchema = z.object({
   limit: pageSizeSchema,
 });
 export const notificationReadSchema = z.object({
-  ids: z.array(idSchema).max(LIMITS.maxPageSize).optional(),
+  ids: createListSchema(idSchema, { maxLength: LIMITS.maxPageSize }).optional(),
 });

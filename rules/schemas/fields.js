@@ -30,7 +30,24 @@ export const addressSchema = createTextSchema(
   "addressTooLong",
 );
 export const noteSchema = createTextSchema(LIMITS.maxNoteLength, "noteTooLong");
-export const idSchema = z.string().min(1).max(100);
+export const idSchema = z
+  .string()
+  .min(1)
+  .max(100)
+  .regex(/^[ -~]*$/);
+
+/** Zod checks every item before the length, so an oversized list is first cut to one item too many. */
+export const createListSchema = (
+  itemSchema,
+  { minLength = 0, maxLength, errorKey },
+) =>
+  z.preprocess(
+    (value) => (Array.isArray(value) ? value.slice(0, maxLength + 1) : value),
+    z
+      .array(itemSchema, errorKey)
+      .min(minLength, errorKey)
+      .max(maxLength, errorKey),
+  );
 
 export const phoneSchema = z
   .string()

@@ -4,6 +4,7 @@ import { LIMITS } from "../limits.js";
 import { ORDER_STATUSES } from "../orderStatus.js";
 import { normalizeBarcode } from "../samples.js";
 import {
+  createListSchema,
   createTextSchema,
   dateSchema,
   idSchema,
@@ -30,7 +31,9 @@ export const sampleLineSchema = z
       .max(LIMITS.maxQuantity, "quantityRange"),
     tempSensitive: z.boolean().default(false),
     handling: noteSchema.nullish(),
-    barcodes: z.array(barcodeSchema).default([]),
+    barcodes: createListSchema(barcodeSchema, {
+      maxLength: LIMITS.maxQuantity,
+    }).default([]),
   })
   .refine((line) => line.type !== "other" || Boolean(line.otherLabel), {
     path: ["otherLabel"],
@@ -66,11 +69,11 @@ export const orderSchema = z.object({
     LIMITS.maxPickupNoteLength,
     "pickupNoteTooLong",
   ).nullish(),
-  lines: z
-    .array(sampleLineSchema, "lineCount")
-    .min(1, "lineCount")
-    .max(LIMITS.maxLines, "lineCount")
-    .superRefine(reportRepeatedBarcodes),
+  lines: createListSchema(sampleLineSchema, {
+    minLength: 1,
+    maxLength: LIMITS.maxLines,
+    errorKey: "lineCount",
+  }).superRefine(reportRepeatedBarcodes),
 });
 
 export const orderListSchema = z

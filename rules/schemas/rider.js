@@ -2,6 +2,7 @@ import { z } from "zod";
 import { SCAN_STEPS, VEHICLES } from "../enums.js";
 import { LIMITS } from "../limits.js";
 import {
+  createListSchema,
   createTextSchema,
   idSchema,
   latitudeSchema,
@@ -32,7 +33,10 @@ const fixSchema = pointSchema.extend({
 
 export const pingSchema = z.object({
   sentAt: timeSchema,
-  fixes: z.array(fixSchema).max(LIMITS.maxFixesPerPing, "tooManyFixes"),
+  fixes: createListSchema(fixSchema, {
+    maxLength: LIMITS.maxFixesPerPing,
+    errorKey: "tooManyFixes",
+  }),
 });
 
 /** What the phone records with each action that it can queue offline. */

@@ -4,6 +4,9 @@ const SELECT_RIDERS = `
   JOIN userAccounts ON userAccounts.id = riders.userId AND userAccounts.deletedAt IS NULL
   JOIN hospitalNetworks ON hospitalNetworks.id = riders.networkId`;
 
+const VERIFICATION_COLUMNS =
+  "verificationStatus, verificationReason, verificationBy, verificationAt, trainedOn";
+
 export const prepareRiderQueries = (database) => ({
   findById: database.prepare(`${SELECT_RIDERS} WHERE riders.id = ?`),
   findByLogin: database.prepare(
@@ -26,6 +29,12 @@ export const prepareRiderQueries = (database) => ({
       verificationStatus = @verificationStatus, verificationReason = @verificationReason, verificationBy = @verificationBy,
       verificationAt = @verificationAt, trainedOn = @trainedOn, onDuty = @onDuty
     WHERE id = @id`),
+  archiveVerification: database.prepare(`
+    INSERT INTO riderVerifications (riderId, networkId, ${VERIFICATION_COLUMNS})
+    SELECT id, networkId, ${VERIFICATION_COLUMNS} FROM riders WHERE id = ?`),
+  findLastVerification: database.prepare(`
+    SELECT ${VERIFICATION_COLUMNS} FROM riderVerifications
+    WHERE riderId = ? AND networkId = ? ORDER BY number DESC LIMIT 1`),
   recomputeRating: database.prepare(`
     UPDATE riders SET (ratingAvg, ratingCount) = (SELECT avg(rating), count(rating) FROM orders WHERE riderId = riders.id)
     WHERE id = ?`),

@@ -8,18 +8,12 @@ const PENDING_VERIFICATION = {
   verificationBy: null,
   verificationAt: null,
   trainedOn: null,
-  onDuty: 0,
 };
 
-const needsNewVerification = (
-  rider,
-  { name = rider.name, networkId = rider.networkId },
-) => {
-  if (networkId !== rider.networkId || rider.verificationStatus === "refused")
-    return true;
-  // Renaming must not hide a suspension from the network that imposed it.
-  return name !== rider.name && rider.verificationStatus !== "suspended";
-};
+const needsNewVerification = (rider, editedRider) =>
+  editedRider.name !== rider.name ||
+  editedRider.networkId !== rider.networkId ||
+  rider.verificationStatus === "refused";
 
 /** Functions return `riders` rows, with the rider's `login` and `networkName`. */
 export const createRiderService = ({
@@ -49,28 +43,46 @@ export const createRiderService = ({
       return findRider(id);
     });
 
-  /** Reads the rider and writes the result of `getChanges(rider)` in one transaction. */
-  const changeRider = (riderId, getChanges) =>
-    runTransaction(() => {
-      const rider = findRider(riderId);
-      if (!rider) throw new Refusal("not_found");
-      queries.update.run({ ...rider, ...getChanges(rider) });
-      events.emit("rider.changed", { riderId, userId: rider.userId });
-      return findRider(riderId);
-    });
+  const getRider = (riderId) => {
+    const rider = findRider(riderId);
+    if (!rider) throw new Refusal("not_found");
+    return rider;
+  };
+
+  const saveRider = (rider) => {
+    // An unverified rider stays on duty only while holding a job, so that the center keeps seeing the bag.
+    const canBeOnDuty =
+      rider.verificationStatus === "verified" ||
+      queries.hasTrackedJob.get(rider.id);
+    queries.update.run({ ...rider, onDuty: canBeOnDuty ? rider.onDuty : 0 });
+    events.emit("rider.changed", { riderId: rider.id, userId: rider.userId });
+    return findRider(rider.id);
+  };
+
+  /** No edit ends a suspension, not even leaving the network and returning to it. */
+  const getInitialVerification = ({ id, networkId }) => {
+    const lastVerification = queries.findLastVerification.get(id, networkId);
+    return lastVerification?.verificationStatus === "suspended"
+      ? lastVerification
+      : PENDING_VERIFICATION;
+  };
 
   const updateRider = (riderId, changes) =>
-    changeRider(riderId, (rider) => {
-      assertNetworkExists(changes.networkId ?? rider.networkId);
-      return needsNewVerification(rider, changes)
-        ? { ...changes, ...PENDING_VERIFICATION }
-        : changes;
+    runTransaction(() => {
+      const rider = getRider(riderId);
+      const editedRider = { ...rider, ...changes };
+      assertNetworkExists(editedRider.networkId);
+      const verification = needsNewVerification(rider, editedRider)
+        ? getInitialVerification(editedRider)
+        : {};
+      return saveRider({ ...editedRider, ...verification });
     });
 
   const setDuty = (riderId, onDuty) =>
-    changeRider(riderId, (rider) => {
+    runTransaction(() => {
+      const rider = getRider(riderId);
       if (onDuty && !rider.verified) throw new Refusal("rider_not_verified");
-      return { onDuty: Number(onDuty) };
+      return saveRider({ ...rider, onDuty: Number(onDuty) });
     });
 
   /** `status` is "verified", "refused" or "suspended". `trainedOn` is YYYY-MM-DD. */
@@ -78,18 +90,18 @@ export const createRiderService = ({
     riderId,
     { status, decidedBy, reason = null, trainedOn },
   ) =>
-    changeRider(riderId, (rider) => {
-      // A rider who still holds a job stays on duty, so that the center keeps seeing the bag.
-      const keepsDuty =
-        status === "verified" || queries.hasTrackedJob.get(riderId);
-      return {
+    runTransaction(() => {
+      const rider = getRider(riderId);
+      const savedRider = saveRider({
+        ...rider,
         verificationStatus: status,
         verificationReason: reason,
         verificationBy: decidedBy,
         verificationAt: clock.now(),
         trainedOn: trainedOn ?? rider.trainedOn,
-        onDuty: keepsDuty ? rider.onDuty : 0,
-      };
+      });
+      queries.archiveVerification.run(riderId);
+      return savedRider;
     });
 
   const recomputeRating = (riderId) => queries.recomputeRating.run(riderId);

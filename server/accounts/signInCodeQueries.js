@@ -13,5 +13,8 @@ export const prepareSignInCodeQueries = (database) => ({
   recordAttempt: database.prepare(
     "UPDATE signInCodes SET attemptCount = attemptCount + 1, usedAt = @usedAt WHERE id = @id",
   ),
+  deleteUnattempted: database.prepare(
+    "DELETE FROM signInCodes WHERE loginHash = ? AND codeHash = ? AND attemptCount = 0",
+  ),
   deleteBefore: database.prepare("DELETE FROM signInCodes WHERE createdAt < ?"),
 });

@@ -56,12 +56,12 @@ export const createSignInCodeService = ({
   const sendCode = async ({ audience, login, language }) => {
     if (!channels.isAvailable(getLoginChannel(login)))
       throw new Refusal("sms_unavailable", { field: "login" });
-    const isSent = await deliverCode({
-      login,
-      code: issueCode({ audience, login }),
-      language,
-    });
-    if (!isSent) throw new Refusal("code_not_sent");
+    const code = issueCode({ audience, login });
+    if (await deliverCode({ login, code, language })) return;
+    // An unsent code must neither replace the previous one nor use up the login's requests.
+    const loginHash = computeHash(audience, login);
+    queries.deleteUnattempted.run(loginHash, computeHash(loginHash, code));
+    throw new Refusal("code_not_sent");
   };
 
   const isRedeemable = ({ usedAt, attemptCount, createdAt }) =>

@@ -54,6 +54,8 @@ export const createDispatchService = ({
   /** Handles what only time changes: offer expiry, due retries and the no-rider alert. */
   const processDeadlines = () => {
     offers.expireOverdueOffers();
+    // The operator's commands run in another process, so their suspensions emit no event here.
+    offers.withdrawIneligibleOffers();
     for (const network of networks.listNetworks()) dispatchNetwork(network.id);
     sendNoRiderAlerts();
   };
@@ -70,12 +72,10 @@ export const createDispatchService = ({
     if (status === "cancelled") offers.withdrawOrderOffer(orderId);
   });
   events.on("rider.changed", ({ riderId }) => {
-    offers.withdrawIneligibleRiderOffer(riderId);
+    offers.withdrawIneligibleOffers();
     dispatchNetwork(riders.findRider(riderId).networkId);
   });
-  events.on("rider.deleted", ({ riderId }) =>
-    offers.withdrawIneligibleRiderOffer(riderId),
-  );
+  events.on("rider.deleted", offers.withdrawIneligibleOffers);
 
   return { processDeadlines };
 };

@@ -9,6 +9,9 @@ export const prepareOfferQueries = (database) => ({
   listOverdue: database.prepare(
     "SELECT * FROM offers WHERE status = 'live' AND expiresAt <= ?",
   ),
+  listHeldByIneligibleRiders: database.prepare(`
+    SELECT offers.* FROM offers INDEXED BY liveOfferByRider CROSS JOIN riders ON riders.id = offers.riderId
+    WHERE status = 'live' AND NOT (onDuty AND verified)`),
   insert: database.prepare(
     "INSERT INTO offers (id, orderId, riderId, expiresAt) VALUES (@id, @orderId, @riderId, @expiresAt)",
   ),

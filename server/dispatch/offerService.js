@@ -110,9 +110,8 @@ export const createOfferService = ({
     if (offer) releaseOffer(offer, "withdrawn");
   };
 
-  const withdrawIneligibleRiderOffer = (riderId) => {
-    const offer = queries.findLiveByRider.get(riderId);
-    if (offer && !canHoldOffer(riders.findRider(riderId)))
+  const withdrawIneligibleOffers = () => {
+    for (const offer of queries.listHeldByIneligibleRiders.all())
       releaseOffer(offer, "withdrawn");
   };
 
@@ -123,6 +122,6 @@ export const createOfferService = ({
     declineOffer,
     expireOverdueOffers,
     withdrawOrderOffer,
-    withdrawIneligibleRiderOffer,
+    withdrawIneligibleOffers,
   };
 };

@@ -21,6 +21,7 @@ export const createOutboxService = ({
   const inFlightNumbers = Object.fromEntries(
     CHANNELS.map((channel) => [channel, new Set()]),
   );
+  const unrecordedResults = new Map();
   let isStopped = false;
 
   const enqueueDelivery = (notificationNumber, channel) => {
@@ -43,32 +44,37 @@ export const createOutboxService = ({
     });
   };
 
+  /** An attempt stays in flight until its result is written, so a full disk does not repeat the message. */
+  const recordFinishedAttempts = () => {
+    for (const [delivery, isSent] of unrecordedResults) {
+      recordAttempt(delivery, isSent);
+      unrecordedResults.delete(delivery);
+      inFlightNumbers[delivery.channel].delete(delivery.number);
+    }
+  };
+
   const attemptDelivery = async (delivery) => {
     const { channel, number, userId, login, language } = delivery;
     inFlightNumbers[channel].add(number);
-    const isSent = await channels.send(channel, {
+    const message = {
       ...serializeNotification(delivery, language),
       userId,
       login,
-    });
-    inFlightNumbers[channel].delete(number);
-    if (isStopped) return;
-    recordAttempt(delivery, isSent);
-    drainChannel(channel);
+    };
+    unrecordedResults.set(delivery, await channels.send(channel, message));
+    if (!isStopped) sendDueDeliveries();
   };
 
   const drainChannel = (channel) => {
     const inFlight = inFlightNumbers[channel];
-    for (const delivery of queries.listDue.all({
+    const dueDeliveries = queries.listDue.all({
       channel,
       now: clock.now(),
       limit: MAX_CONCURRENT_SENDS,
-    })) {
-      if (
-        inFlight.size >= MAX_CONCURRENT_SENDS ||
-        inFlight.has(delivery.number)
-      )
-        continue;
+    });
+    for (const delivery of dueDeliveries) {
+      if (inFlight.size >= MAX_CONCURRENT_SENDS) return;
+      if (inFlight.has(delivery.number)) continue;
       attemptDelivery(delivery).catch((error) =>
         logger.error(
           { err: error, channel },
@@ -78,8 +84,10 @@ export const createOutboxService = ({
     }
   };
 
-  const sendDueDeliveries = () =>
+  const sendDueDeliveries = () => {
+    recordFinishedAttempts();
     CHANNELS.filter(channels.isAvailable).forEach(drainChannel);
+  };
 
   /** Sends in flight stay in the outbox, and are repeated at the next start. */
   const stop = () => {

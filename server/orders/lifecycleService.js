@@ -54,6 +54,7 @@ export const createLifecycleService = ({
       changes: {
         riderId: rider.id,
         riderName: rider.name,
+        riderPlate: rider.plate,
         searchText: appendSearchTerms(order.searchText, [rider.name]),
       },
     });
@@ -70,7 +71,8 @@ export const createLifecycleService = ({
   /** `outcome` is "delivered", "returned" or "lost". */
   const settleBag = (order, outcome, entry) => {
     if (order.bagStatus === outcome) return order;
-    if (order.bagStatus !== "unaccounted")
+    const isRecovered = order.bagStatus === "lost" && outcome === "delivered";
+    if (order.bagStatus !== "unaccounted" && !isRecovered)
       throw new Refusal("bag_not_unaccounted");
     ledger.appendEntry(order.batchId, { ...entry, kind: `bag_${outcome}` });
     return orders.saveOrder(order, { bagStatus: outcome });

@@ -5,7 +5,7 @@ export const SELECT_ORDER_RECORDS = `
     centers.contactName AS centerContactName, centers.contactPhone AS centerContactPhone,
     hospitals.name AS hospitalName, hospitals.tier AS hospitalTier, hospitals.address AS hospitalAddress,
     hospitals.lat AS hospitalLat, hospitals.lng AS hospitalLng,
-    riders.userId AS riderUserId, riders.phone AS riderPhone, riders.plate AS riderPlate,
+    riders.userId AS riderUserId, riders.phone AS riderPhone,
     riders.vehicle AS riderVehicle, riders.ratingAvg AS riderRatingAvg, riders.ratingCount AS riderRatingCount,
     riders.lastLat AS riderLat, riders.lastLng AS riderLng, riders.lastFixAt AS riderFixAt
   FROM orders
@@ -26,7 +26,8 @@ export const prepareOrderQueries = (database) => ({
     SELECT id, type, otherLabel, quantity, tempSensitive, handling, barcodes
     FROM sampleLines WHERE orderId = ? ORDER BY lineIndex`),
   update: database.prepare(`
-    UPDATE orders SET revision = revision + 1, status = @status, riderId = @riderId, riderName = @riderName,
+    UPDATE orders SET revision = revision + 1, status = @status,
+      riderId = @riderId, riderName = @riderName, riderPlate = @riderPlate,
       assignedAt = @assignedAt, pickedUpAt = @pickedUpAt, deliveredAt = @deliveredAt, closedAt = @closedAt,
       handoverAt = @handoverAt, receivedAt = @receivedAt, noRiderAlertAt = @noRiderAlertAt,
       silenceAlertAt = @silenceAlertAt, slaMet = @slaMet, rating = @rating, failureReason = @failureReason,

@@ -40,7 +40,7 @@ export const createRiderActionService = ({
 
   const acceptScan = (order, scan) => {
     const entry = createEntry(order, scan, { typed: scan.typed });
-    if (order.bagStatus === "unaccounted")
+    if (order.bagStatus !== null)
       lifecycle.settleBag(order, "delivered", entry);
     else
       lifecycle.transitionOrder(
@@ -61,6 +61,8 @@ export const createRiderActionService = ({
       ...createEntry(order, scan, details),
       kind: "scan_refused",
     });
+    // Saving raises the revision, so that clients get the new entry.
+    return orders.saveOrder(order, {});
   };
 
   /** Returns a Refusal, and does not throw it, because a refused scan must still be committed. */
@@ -87,11 +89,16 @@ export const createRiderActionService = ({
     const hasCorrectCode = refusal.code !== "batch_mismatch";
     if (hasCorrectCode && isStepRecorded(order, scan.step)) return null;
 
-    const provesDeparture = hasCorrectCode && scan.step === "pickup";
-    if (provesDeparture || refusedScans.length < MAX_RECORDED_REFUSALS) {
-      recordRefusedScan(order, scan, refusal);
-      const savedOrder = orders.saveOrder(order, {});
-      if (provesDeparture) lifecycle.flagDepartedBag(savedOrder);
+    if (hasCorrectCode && scan.step === "pickup") {
+      // The order was cancelled or failed before this scan arrived, but the bag has left.
+      lifecycle.flagDepartedBag(recordRefusedScan(order, scan, refusal));
+    } else if (refusedScans.length < MAX_RECORDED_REFUSALS) {
+      // The center must not learn where the rider is once the order has ended.
+      recordRefusedScan(
+        order,
+        order.isOpen ? scan : { ...scan, lat: null, lng: null },
+        refusal,
+      );
     }
     return new Refusal(refusal.code, { details: refusal.details });
   };

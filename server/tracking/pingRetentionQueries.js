@@ -2,9 +2,9 @@ export const preparePingRetentionQueries = (database) => ({
   purgeChunk: database.prepare(
     "DELETE FROM locationPings WHERE at < ? ORDER BY at LIMIT +?",
   ),
-  // Erasures share one scan, which runs from their earliest remaining time.
+  // The scan in progress finishes first. Erasures requested meanwhile share the next one.
   findErasureStart: database
-    .prepare("SELECT min(startAt) FROM pingErasures")
+    .prepare("SELECT max(startAt) FROM pingErasures")
     .pluck(),
   findChunkEnd: database
     .prepare(
@@ -15,7 +15,7 @@ export const preparePingRetentionQueries = (database) => ({
     DELETE FROM locationPings
     WHERE at BETWEEN @startAt AND @endAt AND riderNumber IN (SELECT riderNumber FROM pingErasures)`),
   advanceErasures: database.prepare(
-    "UPDATE pingErasures SET startAt = max(startAt, @endAt + 1)",
+    "UPDATE pingErasures SET startAt = @endAt + 1 WHERE startAt = @startAt",
   ),
   deleteFinishedErasures: database.prepare(
     "DELETE FROM pingErasures WHERE startAt > endAt",

@@ -25,7 +25,7 @@ export const createPingRetentionService = ({
       queries.findChunkEnd.get(startAt, ERASURE_SCAN_ROWS) ?? clock.now();
     runTransaction(() => {
       queries.eraseChunk.run({ startAt, endAt });
-      queries.advanceErasures.run({ endAt });
+      queries.advanceErasures.run({ startAt, endAt });
       queries.deleteFinishedErasures.run();
     });
   };

@@ -1,6 +1,6 @@
 export const prepareTrackingQueries = (database) => ({
   findRider: database.prepare(`
-    SELECT id, number, userId, networkId, vehicle, onDuty, lastLat AS lat, lastLng AS lng, lastFixAt AS at, lastFixDeviceAt AS deviceAt
+    SELECT id, number, userId, networkId, vehicle, verified, onDuty, lastLat AS lat, lastLng AS lng, lastFixAt AS at, lastFixDeviceAt AS deviceAt
     FROM riders WHERE id = ?`),
   listJobs: database.prepare(`
     SELECT orders.id, number, etaMinutes, estimatedAt, centers.ownerUserId AS centerUserId

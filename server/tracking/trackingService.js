@@ -14,6 +14,7 @@ export const createTrackingService = ({
   events,
   estimates,
   orders,
+  riders,
 }) => {
   const queries = prepareTrackingQueries(database);
   const runInGroupCommit = createGroupCommit(runTransaction);
@@ -112,6 +113,7 @@ export const createTrackingService = ({
           estimates.estimateJobs(jobs, start, rider.vehicle),
         );
       if (status === "delivered") estimates.learnFromDelivery(order);
+      if (jobs.length === 0 && !rider.verified) riders.setDuty(rider.id, false);
     });
   });
 

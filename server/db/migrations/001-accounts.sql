@@ -75,3 +75,16 @@ CREATE TABLE riders (
   ratingCount INTEGER NOT NULL DEFAULT 0,
   createdAt INTEGER NOT NULL
 ) STRICT;
+
+-- Every decision ever made about a rider. The one in force is also on the riders row.
+CREATE TABLE riderVerifications (
+  number INTEGER PRIMARY KEY,
+  riderId TEXT NOT NULL REFERENCES riders (id),
+  networkId TEXT NOT NULL REFERENCES hospitalNetworks,
+  verificationStatus TEXT NOT NULL CHECK (verificationStatus IN ('verified', 'refused', 'suspended')),
+  verificationReason TEXT,
+  verificationBy TEXT NOT NULL,
+  verificationAt INTEGER NOT NULL,
+  trainedOn TEXT
+) STRICT;
+CREATE INDEX riderVerificationsByRider ON riderVerifications (riderId, networkId);

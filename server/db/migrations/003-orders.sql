@@ -9,8 +9,9 @@ CREATE TABLE orders (
   hospitalId TEXT NOT NULL REFERENCES hospitals,
   networkId TEXT NOT NULL REFERENCES hospitalNetworks,
   riderId TEXT REFERENCES riders (id),
-  -- The rider's name at assignment.
+  -- The rider's name and plate at assignment.
   riderName TEXT,
+  riderPlate TEXT,
   priority TEXT NOT NULL CHECK (priority IN ('routine', 'priority', 'urgent')),
   status TEXT NOT NULL DEFAULT 'requested'
     CHECK (status IN ('requested', 'assigned', 'picked_up', 'delivered', 'cancelled', 'failed')),

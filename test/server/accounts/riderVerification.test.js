@@ -85,3 +85,27 @@ test("signing out of the last phone ends duty", async (t) => {
   await rider.post("/sign-out");
   assert.equal(server.services.riders.findRider(rider.id).onDuty, 0);
 });
+
+test("leaving a network and returning does not end its suspension", async (t) => {
+  const scenario = await startScenario(t);
+  const { server, rider } = scenario;
+  decideVerification(scenario, "suspended");
+  await rider.patch("/rider", { networkId: server.networkB.id });
+  assert.equal(
+    (await rider.patch("/rider", { networkId: server.networkA.id }))
+      .verificationStatus,
+    "suspended",
+  );
+});
+
+test("a rider who loses verification stays on duty exactly until the bag is delivered", async (t) => {
+  const scenario = await startScenario(t);
+  const { rider } = scenario;
+  const order = await createPickedUpOrder(scenario);
+  assert.equal(
+    (await rider.patch("/rider", { name: "Another Name" })).onDuty,
+    true,
+  );
+  await rider.sendScan(order, "delivery");
+  assert.equal((await rider.get("/me")).rider.onDuty, false);
+});

@@ -161,3 +161,13 @@ test("a server fault while checking a token gives 500, not 401", async (t) => {
   assertRefusal(await user.request("GET", "/me"), 500, "internal_error");
   assert.match(server.loggedErrors.splice(0).join(), /no such table/);
 });
+
+test("codes that could not be sent neither replace the delivered one nor use up requests", async (t) => {
+  const { server, code } = await startSignIn(t);
+  t.mock.method(server.services.mailer, "send", async () =>
+    assert.fail("Simulated SMTP outage"),
+  );
+  for (let requestCount = 0; requestCount < 6; requestCount++)
+    assertRefusal(await requestCode(server, EMAIL), 503, "code_not_sent");
+  assert.equal((await submitCode(server, EMAIL, code)).status, 200);
+});

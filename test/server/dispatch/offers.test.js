@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { MINUTE_MS, SECOND_MS } from "@labpalam/rules";
+import { createDirectoryServices } from "../../../server/createServices.js";
 import { assertRefusal } from "../../support/assertRefusal.js";
 import { CENTER_POINT, moveNorth } from "../../support/testData.js";
 import { startWithOrder } from "../../support/testOrders.js";
@@ -178,4 +179,16 @@ test("dispatch continues after the alert", async (t) => {
   const scenario = await startWithOffer(t);
   await advanceWithFreshFix(scenario, 12 * MINUTE_MS);
   assert.equal((await scenario.rider.acceptOffer()).id, scenario.order.id);
+});
+
+test("a suspension by the operator's command passes the offer on within a second", async (t) => {
+  const { server, rider, order } = await startWithOffer(t);
+  const nextRider = await createDistantRider(server);
+  const commandServices = createDirectoryServices(server.services);
+  commandServices.riders.decideVerification(rider.id, {
+    status: "suspended",
+    decidedBy: "Operator",
+  });
+  await server.clock.advance(SECOND_MS);
+  assert.equal((await nextRider.getOffer()).orderId, order.id);
 });

@@ -24,12 +24,10 @@ test("riders who keep declining are asked in order of distance", async (t) => {
       fc.constantFrom(1e-4, 1e-3, 1e-2, 1e-1),
     )
     .map(([digit, scale]) => digit * scale);
-  const positions = fc
-    .tuple(offsets, offsets)
-    .map(([north, east]) => ({
-      lat: CENTER_POINT.lat + north,
-      lng: CENTER_POINT.lng + east,
-    }));
+  const positions = fc.tuple(offsets, offsets).map(([north, east]) => ({
+    lat: CENTER_POINT.lat + north,
+    lng: CENTER_POINT.lng + east,
+  }));
   const property = fc.asyncProperty(
     fc.array(positions, { minLength: 4, maxLength: 4 }),
     async (riderPositions) => {

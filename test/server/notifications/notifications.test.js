@@ -142,3 +142,17 @@ test("sign-out clears the device token", async (t) => {
   await center.post("/sign-out");
   assert.equal(countRows(server, "deviceTokens"), 0);
 });
+
+test("a push is not repeated while its result cannot be written", async (t) => {
+  const scenario = await startScenario(t);
+  const { database, clock, services, loggedErrors } = scenario.server;
+  const { mock } = t.mock.method(
+    services.notificationSender,
+    "send",
+    async () => database.pragma("query_only = ON"),
+  );
+  await createAssignedOrder(scenario);
+  await clock.advance(10_000);
+  assert.equal(mock.callCount(), 1);
+  assert.match(loggedErrors.splice(0).join(), /readonly/);
+});

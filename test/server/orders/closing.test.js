@@ -143,3 +143,20 @@ test("a bag in transit cannot be recorded as returned", async (t) => {
     "bag_not_unaccounted",
   );
 });
+
+test("a bag recorded as lost can still be delivered", async (t) => {
+  const { server, rider, order } = await startWithOrder(
+    t,
+    createUnaccountedOrder,
+  );
+  const { runTransaction, lifecycle, orders } = server.services;
+  runTransaction(() =>
+    lifecycle.settleBag(orders.findOrder(order.id), "lost", {
+      actor: { id: "staff", name: "Coordinator" },
+    }),
+  );
+  assert.equal(
+    (await rider.sendScan(order, "delivery")).body.bagOutcome,
+    "delivered",
+  );
+});

@@ -65,7 +65,7 @@ test("a date range is inclusive and cut at Colombo midnight", async (t) => {
 for (const [description, q, riderName] of [
   ["an order number", "#1001"],
   ["part of a hospital's name in another case", "HARBOUR  gen"],
-  ["a tube barcode", "tube-77"],
+  ["a tube barcode typed with a space", "tube -77"],
   ["two letters of a Sinhala name", "නි", "නිමල්"],
   ["a Sinhala name typed without its joiner", "ප්රසාද්", "ප්\u200dරසාද්"],
   ["a Tamil name in decomposed form", "கோபி".normalize("NFD"), "கோபி"],
@@ -116,4 +116,13 @@ test("a finished order shows neither the rider's phone nor position", async (t) 
     [phone, lastLat, lastLng, lastFixAt, order.routePolyline],
     [null, null, null, null, null],
   );
+});
+
+test("a past order keeps the name and plate that its rider had", async (t) => {
+  const { center, rider, order } = await startWithOrder(
+    t,
+    createDeliveredOrder,
+  );
+  await rider.patch("/rider", { name: "Another Name", plate: "CP 5678" });
+  assert.deepEqual((await center.getOrder(order)).rider, order.rider);
 });

@@ -153,3 +153,22 @@ for (const [tripMinutes, slaMet] of [
     assert.equal(order.slaMet, slaMet);
   });
 }
+
+test("a scan refused after delivery does not show the center where the rider is", async (t) => {
+  const { center, rider, order } = await startWithOrder(
+    t,
+    createDeliveredOrder,
+  );
+  await rider.sendScan(order, "delivery", { code: "WR0NGC0DE123" });
+  const [{ lat, lng }] = (await center.getOrder(order)).activity;
+  assert.deepEqual([lat, lng], [null, null]);
+});
+
+test("a requestId that SQLite would store differently is refused", async (t) => {
+  const { rider, order } = await startWithOrder(t, createAssignedOrder);
+  assertRefusal(
+    await rider.sendScan(order, "pickup", { requestId: "a\ud800" }),
+    422,
+    "invalid_input",
+  );
+});

@@ -116,3 +116,11 @@ test("erasure of a deleted rider's pings continues through a large table after a
     .all();
   assert.deepEqual(pingCounts, [[2, 60_000]]);
 });
+
+test("a phone clock set back a minute is believed when the next ping agrees", async (t) => {
+  const { sendFix, getRider } = await startTracking(t);
+  const offsets = { atOffsetMs: -MINUTE_MS, sentOffsetMs: -MINUTE_MS };
+  await sendFix(NEAR_POINT, offsets);
+  await sendFix(OTHER_NEAR_POINT, offsets);
+  assert.equal((await getRider()).lastLat, OTHER_NEAR_POINT.lat);
+});
