@@ -2,7 +2,7 @@ import Ionicons from "@expo/vector-icons/Ionicons.js";
 import { useTheme } from "react-native-paper";
 
 /** Decorative: the text or `aria-label` beside it carries the meaning. */
-const Icon = ({ name, size = 20, tone, color, style }) => {
+const Icon = ({ name, size = 20, tone, color }) => {
   const { colors, tones } = useTheme();
 
   return (
@@ -11,7 +11,6 @@ const Icon = ({ name, size = 20, tone, color, style }) => {
       name={name}
       size={size}
       color={color ?? tones[tone]?.text ?? colors.onSurfaceVariant}
-      style={style}
     />
   );
 };

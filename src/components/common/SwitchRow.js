@@ -5,25 +5,19 @@ import Icon from "./Icon.js";
 import PressableRow from "./PressableRow.js";
 import RowLabel from "./RowLabel.js";
 
-const SwitchRow = ({ label, detail, icon, value, onChange, disabled }) => (
+const SwitchRow = ({ label, icon, value, onChange }) => (
   <PressableRow>
     {/* The label enlarges the touch target. Screen readers and keyboards use the switch itself. */}
     <Pressable
       accessible={false}
       tabIndex={-1}
-      disabled={disabled}
       onPress={() => onChange(!value)}
       style={styles.label}
     >
       {icon && <Icon name={icon} size={22} tone="blue" />}
-      <RowLabel label={label} detail={detail} />
+      <RowLabel label={label} />
     </Pressable>
-    <Switch
-      aria-label={label}
-      value={value}
-      disabled={disabled}
-      onValueChange={onChange}
-    />
+    <Switch aria-label={label} value={value} onValueChange={onChange} />
   </PressableRow>
 );
 
