@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 import { SPACING } from "../../constant/theme.js";
+import { useToday } from "../../hooks/useToday.js";
 import PullToRefresh from "../common/PullToRefresh.js";
 import Section from "../common/Section.js";
 import NoActivePickups from "./NoActivePickups.js";
@@ -10,8 +11,9 @@ import UsualOrders from "./UsualOrders.js";
 const renderOrder = ({ item }) => <OpenOrderCard order={item} />;
 
 /** Unaccounted bags are pinned above the live orders. */
-const OpenOrderList = ({ orders, onRefresh }) => {
+const OpenOrderList = ({ orders, recentOrders, onRefresh }) => {
   const { t } = useTranslation("orders");
+  const today = useToday();
   const unaccountedOrders = orders.filter((order) => order.unaccounted);
   const liveOrders = orders.filter((order) => !order.unaccounted);
 
@@ -32,13 +34,15 @@ const OpenOrderList = ({ orders, onRefresh }) => {
     </View>
   );
 
+  // The key redraws the memoized cards at midnight, when "Today" becomes "Yesterday".
   return (
     <FlatList
+      key={today}
       data={liveOrders}
       renderItem={renderOrder}
       initialNumToRender={4}
       ListHeaderComponent={header}
-      ListFooterComponent={UsualOrders}
+      ListFooterComponent={<UsualOrders recentOrders={recentOrders} />}
       refreshControl={<PullToRefresh onRefresh={onRefresh} />}
       contentContainerStyle={styles.content}
     />

@@ -1,10 +1,5 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import {
-  addRecentOrder,
-  useRecentOrders,
-} from "../../hooks/useRecentOrders.js";
-import { useRealtimeEvent } from "../../hooks/useRealtimeEvent.js";
 import { formatSampleSummary } from "../../utils/formatSamples.js";
 import { rankUsualOrders } from "../../utils/usualOrders.js";
 import AppText from "../common/AppText.js";
@@ -15,10 +10,8 @@ import RepeatOrderButton from "../orders/RepeatOrderButton.js";
 
 const MAX_USUAL_ORDERS = 2;
 
-const UsualOrders = () => {
+const UsualOrders = ({ recentOrders }) => {
   const { t } = useTranslation("orders");
-  const { data: recentOrders = [] } = useRecentOrders();
-  useRealtimeEvent("order.updated", addRecentOrder);
   if (recentOrders.length === 0) return null;
 
   return (

@@ -8,6 +8,7 @@ import UnderlineTabs from "../../components/common/UnderlineTabs.js";
 import HistoryOrderCard from "../../components/history/HistoryOrderCard.js";
 import HistorySearchBar from "../../components/history/HistorySearchBar.js";
 import { useOrderHistory } from "../../hooks/useOrderHistory.js";
+import { useToday } from "../../hooks/useToday.js";
 
 const NO_FILTERS = { q: null, status: null, from: null, to: null };
 
@@ -18,6 +19,7 @@ const HistoryScreen = () => {
   const [filters, setFilters] = useState(NO_FILTERS);
   // The search bar holds its own text, and is remounted to clear it.
   const [searchBarKey, setSearchBarKey] = useState(0);
+  const today = useToday();
   const history = useOrderHistory(filters);
 
   const updateFilters = (changes) =>
@@ -64,9 +66,9 @@ const HistoryScreen = () => {
         value={filters.status}
         onChange={(status) => updateFilters({ status })}
       />
-      {/* The key returns the list to its top when the filters change. */}
+      {/* The key scrolls to the top for new filters, and redraws "Today" at midnight. */}
       <PagedList
-        key={JSON.stringify(filters)}
+        key={JSON.stringify([filters, today])}
         query={history}
         renderItem={renderOrder}
         empty={emptyState}

@@ -1,19 +1,39 @@
 import { useTranslation } from "react-i18next";
+import FirstOrderPrompt from "../../components/centerHome/FirstOrderPrompt.js";
 import OpenOrderList from "../../components/centerHome/OpenOrderList.js";
 import Button from "../../components/common/Button.js";
 import HomeHeader from "../../components/common/HomeHeader.js";
 import IconRow from "../../components/common/IconRow.js";
 import QueryBoundary from "../../components/common/QueryBoundary.js";
 import ScreenFrame from "../../components/common/ScreenFrame.js";
+import Spinner from "../../components/common/Spinner.js";
 import { useAccount } from "../../hooks/useAccount.js";
 import { useHasDraft } from "../../hooks/useHasDraft.js";
+import { useNetworks } from "../../hooks/useNetworks.js";
 import { useOpenOrders } from "../../hooks/useOpenOrders.js";
+import { useRecentOrders } from "../../hooks/useRecentOrders.js";
 
 const CenterHomeScreen = ({ navigation }) => {
   const { t } = useTranslation("orders");
   const { center } = useAccount();
   const openOrders = useOpenOrders();
+  const recentOrders = useRecentOrders();
+  // Loaded here also so that New order opens with its hospitals ready.
+  const networks = useNetworks();
   const hasDraft = useHasDraft();
+
+  const renderOrders = (orders) => {
+    if (orders.length === 0 && !recentOrders.isFetched) return <Spinner />;
+    if (orders.length === 0 && recentOrders.data?.length === 0)
+      return <FirstOrderPrompt networks={networks.data} />;
+    return (
+      <OpenOrderList
+        orders={orders}
+        recentOrders={recentOrders.data ?? []}
+        onRefresh={openOrders.refetch}
+      />
+    );
+  };
 
   const footer = (
     <>
@@ -36,11 +56,7 @@ const CenterHomeScreen = ({ navigation }) => {
       footer={footer}
       scroll={false}
     >
-      <QueryBoundary query={openOrders}>
-        {(orders) => (
-          <OpenOrderList orders={orders} onRefresh={openOrders.refetch} />
-        )}
-      </QueryBoundary>
+      <QueryBoundary query={openOrders}>{renderOrders}</QueryBoundary>
     </ScreenFrame>
   );
 };
