@@ -2,7 +2,7 @@ import { z } from "zod";
 import { RECEIPT_OUTCOMES, REJECTION_REASONS } from "../enums.js";
 import { LIMITS } from "../limits.js";
 import { checkReceiptLine } from "../receipt.js";
-import { noteSchema } from "./fields.js";
+import { createListSchema, noteSchema } from "./fields.js";
 import { barcodeSchema } from "./order.js";
 
 const countSchema = z
@@ -25,18 +25,19 @@ const createLineSchema = (sampleLine) =>
       note: line.note || null,
     }));
 
+const createScannedBarcodesSchema = (sampleLines) => {
+  const listedBarcodes = sampleLines.flatMap((line) => line.barcodes);
+  return createListSchema(barcodeSchema.pipe(z.enum(listedBarcodes)), {
+    maxLength: listedBarcodes.length,
+  }).default([]);
+};
+
 /** The lab's receipt of an order with `sampleLines`. It has one line for each, in the same order. */
 export const createReceiptSchema = (sampleLines) =>
   z
     .object({
       lines: z.tuple(sampleLines.map(createLineSchema)),
-      scannedBarcodes: z
-        .array(
-          barcodeSchema.pipe(
-            z.enum(sampleLines.flatMap((line) => line.barcodes)),
-          ),
-        )
-        .default([]),
+      scannedBarcodes: createScannedBarcodesSchema(sampleLines),
     })
     .superRefine(
       ({ lines, scannedBarcodes }, context) => {

@@ -6,7 +6,7 @@ export const formatCount = (count) => count.toLocaleString("en");
 
 /** `time` is epoch milliseconds, or YYYY-MM-DD for a calendar date. */
 export const formatDate = (time) =>
-  toColomboTime(new Date(time)).format("D MMM YYYY");
+  toColomboTime(new Date(time)).format("D\u00a0MMM\u00a0YYYY");
 
 /** The Colombo time of day, with the date unless it is that of `now`. */
 export const formatTime = (time, now) =>

@@ -70,5 +70,5 @@ test("a new rider is verified and delivers, the desk rejects one of three tubes,
   );
   const recordText = await recordPage.locator("body").innerText();
   assert.match(recordText, /1 rejected: Leaked/);
-  assert.match(recordText, /Kavitha Raj/);
+  assert.match(recordText, /Test Desk/);
 });

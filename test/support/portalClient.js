@@ -47,7 +47,7 @@ const createStaffMember = (server, details) => {
 
 export const createCoordinator = (server, network = server.networkA) => {
   const coordinator = createStaffMember(server, {
-    name: "Anoma Silva",
+    name: "Test Coordinator",
     networkId: network.id,
   });
 
@@ -67,7 +67,7 @@ export const createCoordinator = (server, network = server.networkA) => {
 
 export const createDesk = (server, hospital = server.hospital) =>
   createStaffMember(server, {
-    name: "Kavitha Raj",
+    name: "Test Desk",
     networkId: hospital.networkId,
     hospitalId: hospital.id,
   });

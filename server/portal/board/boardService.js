@@ -1,6 +1,7 @@
 import { normalizeSearchText } from "../../orders/searchText.js";
 import { getPageRange } from "../listQuery.js";
 import { getOrderRow } from "../orderRow.js";
+import { prepareBoardQueries } from "./boardQueries.js";
 
 /** The exceptions by severity, then every live order. */
 export const BOARD_SECTIONS = [
@@ -13,28 +14,7 @@ export const BOARD_SECTIONS = [
 const OVERVIEW_ROW_COUNT = 5;
 
 export const createBoardService = ({ database, clock, orders, silence }) => {
-  const prepareSection = (condition, sortColumn) =>
-    database.prepare(`
-      SELECT id AS orderId FROM orders INDEXED BY openOrdersByNetwork
-      WHERE isOpen AND networkId = @networkId AND ${condition}
-      ORDER BY priorityRank, ${sortColumn}, number`);
-
-  const queries = {
-    unaccounted: prepareSection(
-      "status IN ('cancelled', 'failed')",
-      "closedAt",
-    ),
-    noRider: prepareSection("status = 'requested'", "createdAt"),
-    // A stale estimate can still be before a deadline that has passed.
-    late: prepareSection(
-      "status IN ('assigned', 'picked_up') AND (expectedDeliveryAt > deadlineAt OR @now > deadlineAt)",
-      "deadlineAt",
-    ),
-    live: prepareSection(
-      "closedAt IS NULL AND instr(searchText, @searchText)",
-      "createdAt",
-    ),
-  };
+  const queries = prepareBoardQueries(database);
 
   const listSectionItems = (sectionName, filter) =>
     sectionName === "silent"

@@ -8,7 +8,7 @@ import { startTestServer } from "../../support/testServer.js";
 const ADD_COMMAND = [
   "staff",
   "add",
-  "Anoma@Example.com",
+  "Member@Example.com",
   "--network",
   "Network A",
 ];
@@ -28,7 +28,7 @@ test("staff add without --hospital adds a coordinator", async (t) => {
   await sandbox.assertAdminSucceeds(ADD_COMMAND);
 
   assert.equal(
-    server.services.staff.findMember("anoma@example.com").role,
+    server.services.staff.findMember("member@example.com").role,
     "coordinator",
   );
 });
@@ -41,12 +41,12 @@ test("staff list shows a member added with --hospital as desk staff", async (t) 
     "--hospital",
     "harbour general hospital",
     "--name",
-    "Anoma Silva",
+    "Test Desk",
   ]);
 
   assert.match(
     await sandbox.assertAdminSucceeds(["staff", "list"]),
-    /anoma@example.com +desk +Network A +Harbour General Hospital +Anoma Silva/,
+    /member@example.com +desk +Network A +Harbour General Hospital +Test Desk/,
   );
 });
 

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { verifyCustody } from "../../../server/admin/custody/verifyCustody.js";
 import { editDatabase } from "../../support/editDatabase.js";
+import { createCoordinator } from "../../support/portalClient.js";
 import { TEST_SECRET } from "../../support/testData.js";
 import {
   createAssignedOrder,
@@ -74,6 +75,12 @@ test("untouched orders in every state have no findings", async (t) => {
   recordLabReceipt(server, await createUnaccountedOrder(scenario), [
     { outcome: "accepted" },
   ]);
+  const lostOrder = await createUnaccountedOrder(scenario);
+  await createCoordinator(server).post(`/board/orders/${lostOrder.id}/settle`, {
+    outcome: "lost",
+    note: "Not found",
+  });
+  await rider.sendScan(lostOrder, "delivery");
   const cancelledOrder = await createAssignedOrder(scenario);
   await center.post(`/orders/${cancelledOrder.id}/cancel`);
   await rider.sendScan(cancelledOrder, "pickup");

@@ -25,10 +25,10 @@ test("the center sees who received what and when", async (t) => {
     createDeliveredOrder,
   );
 
-  recordLabReceipt(server, order, ONE_LEAKED, "Kavitha Raj");
+  recordLabReceipt(server, order, ONE_LEAKED, "Test Desk");
 
   assert.deepEqual((await center.getOrder(order)).receipt, {
-    receivedBy: "Kavitha Raj",
+    receivedBy: "Test Desk",
     at: server.clock.getIsoTime(),
     lines: [
       {

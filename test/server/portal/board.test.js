@@ -103,7 +103,7 @@ test("failing a job records the coordinator and the reason", async (t) => {
   const { status, failureReason, activity } = await center.getOrder(order);
   assert.deepEqual(
     [status, failureReason, activity[0].actorName],
-    ["failed", "No answer", "Anoma Silva"],
+    ["failed", "No answer", "Test Coordinator"],
   );
 });
 

@@ -2,6 +2,7 @@
 
 const scanForm = document.getElementById("scan-form");
 const scanInput = document.getElementById("scan-code");
+const notice = document.getElementById("notice");
 
 const isTextInput = (element) => element.matches("input:not([type=radio])");
 const focusScanInput = () => scanInput.focus({ preventScroll: true });
@@ -37,3 +38,8 @@ scanForm.addEventListener("htmx:config:request", (event) => {
   if (scanInput.value.trim() === "") event.preventDefault();
   scanInput.value = "";
 });
+
+// On a short screen the scanner card scrolls away, and a refused scan must not go unseen.
+new MutationObserver(() =>
+  notice.firstElementChild?.scrollIntoView({ block: "nearest" }),
+).observe(notice, { childList: true });

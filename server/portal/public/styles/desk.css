@@ -36,6 +36,7 @@
   letter-spacing: 0.06em;
 }
 .scanner .notice {
+  scroll-margin-top: 160px;
   margin-top: 12px;
 }
 #bag:has(form) + .idle-hint {
@@ -125,14 +126,14 @@ kbd {
 }
 
 /* Keeps the result of each scan in view while a long receipt scrolls. */
-@media (min-height: 700px) and (min-width: 701px) {
+@media (min-height: 600px) and (min-width: 701px) {
   .scanner {
     position: sticky;
     top: 68px;
     outline: 8px solid var(--page);
     z-index: 1;
   }
-  html {
-    scroll-padding: 260px 0 110px;
+  #receipt :is(input, .field-error) {
+    scroll-margin: 260px 0 110px;
   }
 }

@@ -62,10 +62,12 @@
   text-underline-offset: 3px;
 }
 /* Enlarges the touch target without making the row taller. */
-.phone::after {
-  content: "";
-  position: absolute;
-  inset: -14px 0;
+@media (pointer: coarse) {
+  .phone::after {
+    content: "";
+    position: absolute;
+    inset: -14px 0;
+  }
 }
 
 .empty-state {
