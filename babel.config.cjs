@@ -3,6 +3,4 @@ module.exports = {
   presets: [
     require.resolve("babel-preset-expo", { paths: [require.resolve("expo")] }),
   ],
-  // Leaves the Paper components that the app does not import out of release bundles.
-  env: { production: { plugins: ["react-native-paper/babel"] } },
 };
