@@ -8,5 +8,6 @@ export default {
   version,
   extra,
   platforms: ["web"],
-  web: { favicon: "../src/assets/icon.png" },
+  // Expo resolves this path from the working directory, which is the root of the project.
+  web: { favicon: "src/assets/icon.png" },
 };
