@@ -29,6 +29,7 @@ export default defineConfig([
   globalIgnores(["**/dist/", "**/.expo/", "android/", "ios/"]),
   expoConfig,
   {
+    languageOptions: { ecmaVersion: "latest" },
     rules: {
       "no-unused-vars": [
         "error",
@@ -71,7 +72,7 @@ export default defineConfig([
       ".ci/**",
       "*.config.*",
     ],
-    languageOptions: { ecmaVersion: "latest", globals: globals.node },
+    languageOptions: { globals: globals.node },
   },
   { files: ["test/app/native/**"], languageOptions: { globals: globals.jest } },
 ]);
