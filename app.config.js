@@ -70,6 +70,7 @@ export default {
     ],
   },
   plugins: [
+    "@react-native-vector-icons/ionicons",
     [
       "expo-camera",
       {

@@ -1,3 +1,5 @@
+import iconFont from "@react-native-vector-icons/ionicons/fonts/Ionicons.ttf";
+import { loadAsync as loadFonts } from "expo-font";
 import { enableScreens } from "react-native-screens";
 import { installDevice } from "../../src/device/index.js";
 import { alerts, tapNotification } from "./alerts.js";
@@ -20,6 +22,8 @@ export function installStandIns() {
   window.XMLHttpRequest = InterruptibleRequest;
   // On by default on phones. With it off, inactive tabs stay visible to the keyboard and to tests.
   enableScreens();
+  // A phone build embeds this font.
+  loadFonts({ Ionicons: iconFont });
 
   installDevice({
     config,

@@ -1,5 +1,3 @@
-import Ionicons from "@expo/vector-icons/Ionicons.js";
-import { loadAsync as loadFonts } from "expo-font";
 import {
   hide as hideSplashScreen,
   preventAutoHideAsync,
@@ -15,11 +13,9 @@ export function useAppStartup() {
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
-    Promise.allSettled([
-      restoreSession(),
-      restoreLanguage(),
-      loadFonts(Ionicons.font),
-    ]).then(() => setIsReady(true));
+    Promise.allSettled([restoreSession(), restoreLanguage()]).then(() =>
+      setIsReady(true),
+    );
   }, []);
 
   useEffect(() => {

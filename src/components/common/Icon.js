@@ -1,4 +1,5 @@
-import Ionicons from "@expo/vector-icons/Ionicons.js";
+// Not @expo/vector-icons: with that installed, Paper adds its 1.3 MB Material font to the bundle.
+import { Ionicons } from "@react-native-vector-icons/ionicons/static";
 import { useTheme } from "react-native-paper";
 
 /** Decorative: the text or `aria-label` beside it carries the meaning. */
