@@ -48,7 +48,7 @@ test("a job is picked up and delivered wholly offline, with a restart in between
     order,
     "delivery",
   );
-  await waitForText(page, `#${order.number} delivered at 10:02`);
+  await waitForText(page, /picked up at 10:01\s.*delivered at 10:02/);
   await phone.setControls({ offline: false });
   await waitForNoText(page, WAITING_TEXT);
 
