@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 import { SPACING } from "../../constant/theme.js";
 import { useToday } from "../../hooks/useToday.js";
+import ListSeparator from "../common/ListSeparator.js";
 import PullToRefresh from "../common/PullToRefresh.js";
 import Section from "../common/Section.js";
 import NoActivePickups from "./NoActivePickups.js";
@@ -40,9 +41,14 @@ const OpenOrderList = ({ orders, recentOrders, onRefresh }) => {
       key={today}
       data={liveOrders}
       renderItem={renderOrder}
+      ItemSeparatorComponent={ListSeparator}
       initialNumToRender={4}
       ListHeaderComponent={header}
+      ListHeaderComponentStyle={
+        liveOrders.length > 0 && styles.headerAboveItems
+      }
       ListFooterComponent={<UsualOrders recentOrders={recentOrders} />}
+      ListFooterComponentStyle={styles.footer}
       refreshControl={<PullToRefresh onRefresh={onRefresh} />}
       contentContainerStyle={styles.content}
     />
@@ -51,7 +57,9 @@ const OpenOrderList = ({ orders, recentOrders, onRefresh }) => {
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.medium },
-  content: { gap: SPACING.medium, padding: SPACING.large },
+  headerAboveItems: { marginBottom: SPACING.medium },
+  footer: { marginTop: SPACING.medium },
+  content: { padding: SPACING.large },
 });
 
 export default OpenOrderList;

@@ -1,7 +1,6 @@
 import { SAMPLE_TYPES } from "@labpalam/rules";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { SAMPLE_TYPE_ICONS } from "../../constant/orderAppearance.js";
 import ChoiceGroup from "../common/ChoiceGroup.js";
 import FormTextField from "../common/FormTextField.js";
 
@@ -16,7 +15,6 @@ const SampleTypeField = ({ form, path }) => {
   const options = SAMPLE_TYPES.map((type) => ({
     value: type,
     label: t(`sampleTypes.${type}`),
-    icon: SAMPLE_TYPE_ICONS[type],
   }));
 
   const selectType = (type) => {
