@@ -20,8 +20,6 @@ export default {
     transformIgnorePatterns: [
       `/node_modules/(?!${UNCOMPILED_PACKAGES.join("|")})`,
     ],
-    // expo-font imports expo-asset, which npm may install inside expo. Metro also looks there.
-    modulePaths: ["<rootDir>/node_modules/expo/node_modules"],
     setupFiles: [
       "react-native-gesture-handler/jestSetup",
       "<rootDir>/test/support/mockNativeModules.js",
