@@ -2,6 +2,7 @@ import { useMemo } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { SPACING } from "../../constant/theme.js";
 import ErrorNotice from "./ErrorNotice.js";
+import ListSeparator from "./ListSeparator.js";
 import PullToRefresh from "./PullToRefresh.js";
 import QueryBoundary from "./QueryBoundary.js";
 import Spinner from "./Spinner.js";
@@ -34,6 +35,8 @@ const PagedList = ({ query, renderItem, empty, header }) => {
           ListHeaderComponent={header}
           ListEmptyComponent={empty}
           ListFooterComponent={renderFooter()}
+          ListFooterComponentStyle={styles.footer}
+          ItemSeparatorComponent={ListSeparator}
           onEndReached={loadNextPage}
           onEndReachedThreshold={2}
           windowSize={7}
@@ -48,7 +51,8 @@ const PagedList = ({ query, renderItem, empty, header }) => {
 };
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACING.medium, padding: SPACING.large },
+  footer: { marginTop: SPACING.medium },
+  content: { flexGrow: 1, padding: SPACING.large },
 });
 
 export default PagedList;
