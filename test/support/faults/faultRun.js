@@ -4,6 +4,7 @@ import {
   runWithSandboxServices,
   startServerWithTeams,
 } from "../sandboxData.js";
+import { createSandbox } from "../serverProcess.js";
 import { assertStoredOnce } from "./durability.js";
 import { startWorkload } from "./workload.js";
 
@@ -34,10 +35,11 @@ const createOfferHold = (heldRider) => {
 };
 
 /**
- * Kills the sandbox's server `killCount` times with SIGKILL amid orders, scans and pings. Throws if
+ * Kills the real server `killCount` times with SIGKILL amid orders, scans and pings. Throws if
  * an acknowledged write is lost or doubled, or an open offer does not resume. Resolves to totals.
  */
-export const runFaults = async (sandbox, killCount) => {
+export const runFaults = async (testContext, killCount) => {
+  const sandbox = createSandbox(testContext);
   const { teams, server: firstServer } = await startServerWithTeams(sandbox, {
     teamCount: TEAM_COUNT,
   });
@@ -45,7 +47,11 @@ export const runFaults = async (sandbox, killCount) => {
   const offerHold = createOfferHold(heldRider);
   let runningServer = Promise.resolve(firstServer);
   const workload = startWorkload(teams, {
-    waitUntilRunning: () => runningServer,
+    waitUntilRunning: () => {
+      // After a failed run the server stays down, and the workload must stop retrying.
+      testContext.signal.throwIfAborted();
+      return runningServer;
+    },
     beforeAccept: offerHold.holdOffer,
   });
 
