@@ -1,28 +1,22 @@
-import { focusManager, onlineManager } from "@tanstack/react-query";
+import { focusManager } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { AppState } from "react-native";
 import { device } from "../device/index.js";
-import {
-  reportNetworkState,
-  useConnectivityStore,
-} from "../stores/connectivityStore.js";
+import { reportNetworkState } from "../stores/connectivityStore.js";
 
-/** Feeds the phone's network and foreground state to the connectivity store and to react-query. */
+// iOS is "inactive" behind a system prompt, while the app is still on screen.
+const reportAppState = (appState) =>
+  focusManager.setFocused(appState !== "background");
+
+/** Feeds the phone's network state to the connectivity store, and its foreground state to react-query. */
 export function useDeviceState() {
   useEffect(() => device.network.subscribe(reportNetworkState), []);
 
-  useEffect(
-    () =>
-      useConnectivityStore.subscribe(({ status }) =>
-        onlineManager.setOnline(status === "online"),
-      ),
-    [],
-  );
-
   useEffect(() => {
-    const subscription = AppState.addEventListener("change", (appState) =>
-      focusManager.setFocused(appState === "active"),
-    );
+    // Android remounts the app in a process that the location service kept alive, and the "active"
+    // event comes before this effect.
+    reportAppState(AppState.currentState);
+    const subscription = AppState.addEventListener("change", reportAppState);
     return () => subscription.remove();
   }, []);
 }

@@ -1,7 +1,7 @@
 import { focusManager } from "@tanstack/react-query";
 import { useSyncExternalStore } from "react";
 
-/** True while the app is in the foreground. queryClient.js feeds AppState to `focusManager`. */
+/** True while the app is in the foreground. useDeviceState feeds AppState to `focusManager`. */
 export function useIsAppActive() {
   return useSyncExternalStore(focusManager.subscribe, () =>
     focusManager.isFocused(),

@@ -1,5 +1,6 @@
 import { SECOND_MS } from "@labpalam/rules";
-import { QueryClient } from "@tanstack/react-query";
+import { onlineManager, QueryClient } from "@tanstack/react-query";
+import { useConnectivityStore } from "../stores/connectivityStore.js";
 import { useSessionStore } from "../stores/sessionStore.js";
 
 // The default network mode pauses a mutation while offline and sends it on reconnect, which would
@@ -16,7 +17,10 @@ export const queryClient = new QueryClient({
   },
 });
 
-// Cleared at sign-in too, because a reply for the previous user can arrive after sign-out.
 useSessionStore.subscribe((session, previousSession) => {
   if (session.token !== previousSession.token) queryClient.clear();
 });
+
+useConnectivityStore.subscribe(({ status }) =>
+  onlineManager.setOnline(status === "online"),
+);
