@@ -8,16 +8,14 @@ import { syncServerClock } from "./serverClock.js";
 
 export const ACCOUNT_KEY = ["account"];
 
-/** Fetches the account into the session store. Resolves to null if the session ends meanwhile. */
+/** Fetches the account into the session store. */
 export async function refreshAccount() {
   const sessionAtRequest = useSessionStore.getState();
   const { serverTime, ...account } = await apiClient.get("/me");
   syncServerClock(serverTime);
 
-  const session = useSessionStore.getState();
-  if (!session.token) return null;
   // The reply may predate a change saved while it was in flight, such as going on duty.
-  if (session !== sessionAtRequest) return refreshAccount();
+  if (useSessionStore.getState() !== sessionAtRequest) return refreshAccount();
 
   await updateAccount(account);
   return account;

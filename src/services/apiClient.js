@@ -22,22 +22,30 @@ const GATEWAY_STATUSES = [502, 504];
  * It takes two more request options:
  * - `asUserId` rejects with code "wrong_user", and sends nothing, unless that user is signed in.
  * - `token` replaces the session's token.
+ *
+ * A reply that arrives after its session has ended also rejects with "wrong_user", so that no
+ * caller stores one user's data for the next.
  */
 export const apiClient = createAxiosClient({
   timeout: REQUEST_TIMEOUT_MS,
   transitional: { clarifyTimeoutError: true },
 });
 
+const createWrongUserError = () =>
+  new ApiError({
+    code: "wrong_user",
+    message: i18n.t("errors:unauthenticated"),
+  });
+
+const isCurrentSession = (config) =>
+  config.token === useSessionStore.getState().token;
+
 async function prepareRequest(config) {
   // The location task sends requests before any screen has restored the session.
   await restoreSession();
   const { token, account } = useSessionStore.getState();
-  if (config.asUserId && config.asUserId !== account?.id) {
-    throw new ApiError({
-      code: "wrong_user",
-      message: i18n.t("errors:unauthenticated"),
-    });
-  }
+  if (config.asUserId && config.asUserId !== account?.id)
+    throw createWrongUserError();
 
   config.baseURL = `${device.config.apiUrl}/api`;
   config.token ??= token;
@@ -48,6 +56,7 @@ async function prepareRequest(config) {
 
 function handleResponse(response) {
   reportServerReachable();
+  if (!isCurrentSession(response.config)) throw createWrongUserError();
   return response.data;
 }
 
@@ -60,12 +69,8 @@ async function handleFailure(error) {
   else reportServerReachable();
 
   // A late 401 for a previous token must not end the current session.
-  if (
-    apiError.status === 401 &&
-    error.config.token === useSessionStore.getState().token
-  ) {
+  if (apiError.status === 401 && isCurrentSession(error.config))
     await endSession("expired");
-  }
   throw apiError;
 }
 

@@ -55,8 +55,8 @@ async function sendPing(fix) {
   const account = getAccount();
   const updateOffer = createOfferUpdater();
   const { offer, onDuty, jobIds } = await postPing(createPing(fix));
-  // The rider signed out or went off duty while the ping was in flight.
-  if (getAccount()?.id !== account.id || !isOnDuty()) return;
+  // The rider went off duty while the ping was in flight.
+  if (!isOnDuty()) return;
   if (!onDuty) {
     // A changed account may be on duty again. The next ping's reply settles it.
     if (getAccount() !== account) return;

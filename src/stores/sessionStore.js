@@ -1,7 +1,7 @@
 import { create } from "zustand";
 import { device } from "../device/index.js";
 
-const ACCOUNT_KEY = "account";
+const ACCOUNT_STORAGE_KEY = "account";
 
 /**
  * `account` is the last reply of GET /me, persisted so that a cold start with no signal opens the
@@ -24,7 +24,7 @@ function reportStorageError(error) {
 async function loadStoredSession() {
   const token = await device.tokenStore.getToken();
   if (!token) return;
-  const account = JSON.parse(await device.storage.getItem(ACCOUNT_KEY));
+  const account = JSON.parse(await device.storage.getItem(ACCOUNT_STORAGE_KEY));
   useSessionStore.setState({ token, account });
 }
 
@@ -36,7 +36,7 @@ export function restoreSession() {
 
 export async function startSession(token) {
   // Removed first, so that a previous user's account is never stored beside this token.
-  await device.storage.removeItem(ACCOUNT_KEY);
+  await device.storage.removeItem(ACCOUNT_STORAGE_KEY);
   await device.tokenStore.setToken(token).catch(reportStorageError);
   useSessionStore.setState({ token, account: null, endReason: null });
 }
@@ -48,7 +48,7 @@ export async function updateAccount(changes) {
   const account = { ...session.account, ...changes };
   useSessionStore.setState({ account });
   await device.storage
-    .setItem(ACCOUNT_KEY, JSON.stringify(account))
+    .setItem(ACCOUNT_STORAGE_KEY, JSON.stringify(account))
     .catch(reportStorageError);
 }
 
@@ -58,7 +58,7 @@ export async function endSession(reason) {
   useSessionStore.setState({ token: null, account: null, endReason: reason });
   await Promise.all([
     device.tokenStore.removeToken(),
-    device.storage.removeItem(ACCOUNT_KEY),
+    device.storage.removeItem(ACCOUNT_STORAGE_KEY),
     ...Array.from(signOutListeners, (listener) =>
       listener({ userId: account?.id, reason }),
     ),

@@ -1,9 +1,11 @@
 import assert from "node:assert/strict";
+import { EventEmitter, once } from "node:events";
 import { test } from "node:test";
 import { device } from "../../src/device/index.js";
 import {
   refreshAccount,
   registerCenter,
+  updateCenter,
 } from "../../src/services/accountService.js";
 import { apiClient } from "../../src/services/apiClient.js";
 import { i18n } from "../../src/services/i18n.js";
@@ -147,4 +149,19 @@ test("repeating a registration whose reply was lost opens the registered account
   await registerCenter(CENTER_DETAILS);
 
   assert.equal(useSessionStore.getState().account.role, "center");
+});
+
+test("a reply for the previous user does not reach the next user's account", async (t) => {
+  const heldRequests = new EventEmitter();
+  const holdPatch = (request, _response, next) =>
+    request.method === "PATCH" ? heldRequests.emit("request", next) : next();
+  const { server } = await startSignedInApp(t, { middleware: [holdPatch] });
+  const update = updateCenter({ name: "Previous Lab" });
+  const [releaseRequest] = await once(heldRequests, "request");
+  await startAppSession(t, signIn(server));
+
+  releaseRequest();
+
+  await assert.rejects(update, { code: "wrong_user" });
+  assert.equal(useSessionStore.getState().account.center, null);
 });

@@ -29,7 +29,7 @@ async function startBackgroundProcess(pingReply) {
   );
   apiClient.defaults.adapter = async (request) => {
     requests.push(request);
-    return { status: 200, data: replies[request.url] };
+    return { config: request, status: 200, data: replies[request.url] };
   };
 
   const [taskName, executeTask] =

@@ -11,7 +11,8 @@ jest.mock("expo", () => ({
 
 test("the production entry renders the sign-in screen", async () => {
   const signInMethods = { email: true, phone: true };
-  apiClient.defaults.adapter = async () => ({
+  apiClient.defaults.adapter = async (config) => ({
+    config,
     status: 200,
     data: signInMethods,
   });
