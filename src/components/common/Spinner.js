@@ -9,7 +9,7 @@ const Spinner = () => {
 
   return (
     <ActivityIndicator
-      aria-label={t("loading")}
+      accessibilityLabel={t("loading")}
       size="large"
       color={colors.primary}
       style={styles.spinner}

@@ -17,7 +17,8 @@ const SwitchRow = ({ label, icon, value, onChange }) => (
       {icon && <Icon name={icon} size={22} tone="blue" />}
       <RowLabel label={label} />
     </Pressable>
-    <Switch aria-label={label} value={value} onValueChange={onChange} />
+    {/* On a phone, Switch and ActivityIndicator ignore aria-label. */}
+    <Switch accessibilityLabel={label} value={value} onValueChange={onChange} />
   </PressableRow>
 );
 

@@ -29,6 +29,8 @@ const TextField = ({
           mode="outlined"
           aria-label={label}
           error={Boolean(error)}
+          // iOS moves a multiline input above the keyboard only if the input itself cannot scroll.
+          scrollEnabled={false}
           style={{ backgroundColor: colors.surface }}
           contentStyle={icon && styles.afterIcon}
           {...inputProps}

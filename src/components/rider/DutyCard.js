@@ -48,7 +48,7 @@ const DutyCard = ({ isOnDuty, duty }) => {
           </View>
         </Pressable>
         <Switch
-          aria-label={t("duty.on")}
+          accessibilityLabel={t("duty.on")}
           color={tones.green.text}
           value={isOnDuty}
           disabled={duty.isPending}
