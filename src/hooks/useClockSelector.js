@@ -1,13 +1,15 @@
 import { SECOND_MS } from "@labpalam/rules";
-import { useSyncExternalStore } from "react";
+import { useCallback, useSyncExternalStore } from "react";
 import { getServerNow } from "../services/serverClock.js";
 
-function subscribeToClock(listener) {
-  const timer = setInterval(listener, SECOND_MS);
-  return () => clearInterval(timer);
-}
-
-/** Returns `selector(serverNow)`, a primitive, and re-renders only when that value changes. */
-export function useClockSelector(selector) {
+/** Evaluates `selector(serverNow)`, a primitive, every `intervalMs`, and re-renders when it changes. */
+export function useClockSelector(selector, intervalMs = SECOND_MS) {
+  const subscribeToClock = useCallback(
+    (listener) => {
+      const timer = setInterval(listener, intervalMs);
+      return () => clearInterval(timer);
+    },
+    [intervalMs],
+  );
   return useSyncExternalStore(subscribeToClock, () => selector(getServerNow()));
 }

@@ -3,6 +3,7 @@ import { device } from "../device/index.js";
 import { getServerNow } from "./serverClock.js";
 
 export const FIX_TIMEOUT_MS = 5000;
+const PIN_FIX_TIMEOUT_MS = 15_000;
 
 /**
  * `fix.at` comes from the phone's clock or from the GPS clock, and the system does not say which.
@@ -15,9 +16,9 @@ export function getFixAgeMs(fix) {
 }
 
 /** Resolves to null when `fixRequest` rejects, times out or gives no usable position. */
-function resolveFix(fixRequest) {
+function resolveFix(fixRequest, timeoutMs = FIX_TIMEOUT_MS) {
   return new Promise((resolve) => {
-    const timer = setTimeout(resolve, FIX_TIMEOUT_MS, null);
+    const timer = setTimeout(resolve, timeoutMs, null);
     fixRequest
       .then((fix) => resolve(fix && hasPosition(fix) ? fix : null))
       .catch(() => resolve(null))
@@ -36,4 +37,13 @@ export async function getActionPosition() {
     (await resolveFix(device.location.getCurrentFix())) ??
     (await getRecentFix());
   return fix ? { lat: fix.lat, lng: fix.lng } : {};
+}
+
+/** Asks for location permission and one fix. `fix` is null on denial, failure or timeout. */
+export async function requestPinFix() {
+  const permission = await device.location.requestPermission();
+  const fix = permission.granted
+    ? await resolveFix(device.location.getCurrentFix(), PIN_FIX_TIMEOUT_MS)
+    : null;
+  return { permission, fix };
 }

@@ -4,13 +4,10 @@ import { i18n } from "../services/i18n.js";
 const SERVER_ERROR_TYPE = "server";
 
 /** A schema error's `message` is a `validation` key. A server error's is already translated. */
-export function translateFieldError(fieldError, interpolationValues) {
+export function translateFieldError(fieldError) {
   if (!fieldError?.message) return undefined;
   if (fieldError.type === SERVER_ERROR_TYPE) return fieldError.message;
-  return i18n.t(`validation:${fieldError.message}`, {
-    ...LIMITS,
-    ...interpolationValues,
-  });
+  return i18n.t(`validation:${fieldError.message}`, LIMITS);
 }
 
 /** True when `error` has field errors and each of them names a value of `form`. */

@@ -27,7 +27,7 @@ const ConfirmDialog = ({
       actions={
         <>
           <Button
-            label={confirmLabel}
+            label={error?.isRetryable ? t("retry") : confirmLabel}
             tone={destructive ? "red" : undefined}
             loading={loading}
             onPress={() => onConfirm()}

@@ -8,7 +8,9 @@ import { useTranslation } from "react-i18next";
 import { Modal, Portal, useTheme } from "react-native-paper";
 import { RADIUS, SPACING } from "../../constant/theme.js";
 import AppText from "./AppText.js";
+import Button from "./Button.js";
 
+/** The default of `actions` is a Cancel button. */
 const DialogFrame = ({ visible, title, onDismiss, actions, children }) => {
   const { t } = useTranslation("common");
   const { colors } = useTheme();
@@ -50,9 +52,15 @@ const DialogFrame = ({ visible, title, onDismiss, actions, children }) => {
               >
                 {children}
               </ScrollView>
-              {actions && (
-                <View style={[styles.inset, styles.actions]}>{actions}</View>
-              )}
+              <View style={[styles.inset, styles.actions]}>
+                {actions ?? (
+                  <Button
+                    variant="text"
+                    label={t("cancel")}
+                    onPress={onDismiss}
+                  />
+                )}
+              </View>
             </View>
           </Modal>
         </View>

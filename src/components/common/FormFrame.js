@@ -1,10 +1,9 @@
-import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef } from "react";
 import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import Button from "./Button.js";
+import { useGoBackWhen } from "../../hooks/useGoBackWhen.js";
 import DiscardChangesDialog from "./DiscardChangesDialog.js";
-import ErrorNotice from "./ErrorNotice.js";
+import RequestButton from "./RequestButton.js";
 import ScreenFrame from "./ScreenFrame.js";
 
 /**
@@ -24,7 +23,6 @@ const FormFrame = ({
   children,
 }) => {
   const { t } = useTranslation("common");
-  const navigation = useNavigation();
   const scrollRef = useRef(null);
   const { errors, isDirty, submitCount } = useFormState({ control });
 
@@ -42,23 +40,18 @@ const FormFrame = ({
     revealTrailingErrors();
   }, [submitCount]);
 
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
+  useGoBackWhen(isSaved);
 
   return (
     <ScreenFrame
       title={title}
       scrollRef={scrollRef}
       footer={
-        <>
-          <ErrorNotice error={submission.error} />
-          <Button
-            label={submission.error?.isRetryable ? t("retry") : t("save")}
-            loading={submission.isPending}
-            onPress={submission.submit}
-          />
-        </>
+        <RequestButton
+          label={t("save")}
+          request={submission}
+          onPress={submission.submit}
+        />
       }
     >
       {children}

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useJoinNetwork } from "../../hooks/useJoinNetwork.js";
-import Button from "../common/Button.js";
-import ErrorNotice from "../common/ErrorNotice.js";
+import RequestButton from "../common/RequestButton.js";
 
 const JoinButton = ({ network }) => {
   const { t } = useTranslation("networks");
@@ -9,15 +8,12 @@ const JoinButton = ({ network }) => {
   const label = network.status === "rejected" ? t("requestAgain") : t("join");
 
   return (
-    <>
-      <ErrorNotice error={join.error} />
-      <Button
-        variant={network.coversCenter ? "filled" : "outlined"}
-        label={join.error?.isRetryable ? t("common:retry") : label}
-        loading={join.isPending}
-        onPress={() => join.mutate()}
-      />
-    </>
+    <RequestButton
+      variant={network.coversCenter ? "filled" : "outlined"}
+      label={label}
+      request={join}
+      onPress={() => join.mutate()}
+    />
   );
 };
 

@@ -8,12 +8,12 @@ import Notice from "../common/Notice.js";
 
 const DeleteAccountButton = ({ warning }) => {
   const { t } = useTranslation("profile");
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
   const deletion = useMutation({ mutationFn: deleteAccount });
 
   const openDialog = () => {
     deletion.reset();
-    setIsConfirming(true);
+    setIsDialogVisible(true);
   };
 
   return (
@@ -25,7 +25,7 @@ const DeleteAccountButton = ({ warning }) => {
         onPress={openDialog}
       />
       <ConfirmDialog
-        visible={isConfirming}
+        visible={isDialogVisible}
         destructive
         title={t("deletion.title")}
         message={t("deletion.message")}
@@ -33,7 +33,7 @@ const DeleteAccountButton = ({ warning }) => {
         loading={deletion.isPending}
         error={deletion.error}
         onConfirm={deletion.mutate}
-        onDismiss={() => setIsConfirming(false)}
+        onDismiss={() => setIsDialogVisible(false)}
       >
         {Boolean(warning) && <Notice tone="amber" message={warning} />}
       </ConfirmDialog>

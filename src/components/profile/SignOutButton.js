@@ -6,7 +6,7 @@ import ConfirmDialog from "../common/ConfirmDialog.js";
 
 const SignOutButton = ({ warning }) => {
   const { t } = useTranslation("profile");
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
 
   return (
     <>
@@ -14,16 +14,16 @@ const SignOutButton = ({ warning }) => {
         variant="outlined"
         icon="log-out-outline"
         label={t("signOut.action")}
-        onPress={() => setIsConfirming(true)}
+        onPress={() => setIsDialogVisible(true)}
       />
       <ConfirmDialog
-        visible={isConfirming}
+        visible={isDialogVisible}
         destructive={Boolean(warning)}
         title={t("signOut.title")}
         message={warning ?? t("signOut.message")}
         confirmLabel={t("signOut.action")}
         onConfirm={signOut}
-        onDismiss={() => setIsConfirming(false)}
+        onDismiss={() => setIsDialogVisible(false)}
       />
     </>
   );

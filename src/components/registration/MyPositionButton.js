@@ -1,14 +1,14 @@
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { device } from "../../device/index.js";
-import { locatePhone } from "../../services/pinLocator.js";
+import { requestPinFix } from "../../services/locationFix.js";
 import Button from "../common/Button.js";
 import Notice from "../common/Notice.js";
 
 const MyPositionButton = ({ onPosition }) => {
   const { t } = useTranslation("registration");
   const lookup = useMutation({
-    mutationFn: locatePhone,
+    mutationFn: requestPinFix,
     onSuccess: ({ fix }) => fix && onPosition(fix),
   });
   const { permission, fix } = lookup.data ?? {};

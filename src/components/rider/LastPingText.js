@@ -1,6 +1,6 @@
-import { PING_INTERVAL_MS, isFixStale } from "@labpalam/rules";
+import { isFixStale } from "@labpalam/rules";
 import { useTranslation } from "react-i18next";
-import { useServerNow } from "../../hooks/useServerNow.js";
+import { useClockSelector } from "../../hooks/useClockSelector.js";
 import { useTrackingStore } from "../../stores/trackingStore.js";
 import { formatTime } from "../../utils/formatDate.js";
 import AppText from "../common/AppText.js";
@@ -8,7 +8,7 @@ import AppText from "../common/AppText.js";
 const LastPingText = () => {
   const { t } = useTranslation("rider");
   const lastSentAt = useTrackingStore((state) => state.lastSentAt);
-  const now = useServerNow(PING_INTERVAL_MS);
+  const isStale = useClockSelector((now) => isFixStale(lastSentAt, now));
 
   if (lastSentAt === null)
     return (
@@ -17,7 +17,7 @@ const LastPingText = () => {
       </AppText>
     );
   const time = formatTime(lastSentAt);
-  if (isFixStale(lastSentAt, now))
+  if (isStale)
     return (
       <AppText variant="secondary" tone="amber">
         {t("duty.positionStale", { time })}

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import Button from "../../components/common/Button.js";
 import HomeHeader from "../../components/common/HomeHeader.js";
@@ -18,9 +17,8 @@ import { useScrollReset } from "../../hooks/useScrollReset.js";
 import { useOfferStore } from "../../stores/offerStore.js";
 import { listRunStops } from "../../utils/runStops.js";
 
-const RiderHomeScreen = () => {
+const RiderHomeScreen = ({ navigation }) => {
   const { t } = useTranslation("rider");
-  const navigation = useNavigation();
   const { rider } = useAccount();
   const duty = useDuty();
   const jobsQuery = useJobs();
