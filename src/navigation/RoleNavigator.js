@@ -1,5 +1,5 @@
-import { useNotificationToasts } from "../hooks/useNotificationToasts.js";
-import { useSessionSync } from "../hooks/useSessionSync.js";
+import { useNotificationToasts } from "../hooks/notifications/useNotificationToasts.js";
+import { useSessionSync } from "../hooks/session/useSessionSync.js";
 import CenterNavigator from "./CenterNavigator.js";
 import RiderNavigator from "./RiderNavigator.js";
 

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 import { SPACING } from "../../constant/theme.js";
-import { useToday } from "../../hooks/useToday.js";
+import { useToday } from "../../hooks/common/useToday.js";
 import ListSeparator from "../common/ListSeparator.js";
 import PullToRefresh from "../common/PullToRefresh.js";
 import Section from "../common/Section.js";

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from "react";
 import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { useGoBackWhen } from "../../hooks/useGoBackWhen.js";
+import { useGoBackWhen } from "../../hooks/common/useGoBackWhen.js";
 import DiscardChangesDialog from "./DiscardChangesDialog.js";
 import RequestButton from "./RequestButton.js";
 import ScreenFrame from "./ScreenFrame.js";

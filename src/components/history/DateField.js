@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { TouchableRipple, useTheme } from "react-native-paper";
 import { RADIUS, SPACING, TOUCH_TARGET } from "../../constant/theme.js";
 import { device } from "../../device/index.js";
-import { useToday } from "../../hooks/useToday.js";
+import { useToday } from "../../hooks/common/useToday.js";
 import { formatDate } from "../../utils/formatDate.js";
 import AppText from "../common/AppText.js";
 

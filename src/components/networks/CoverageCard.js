@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useAccount } from "../../hooks/useAccount.js";
+import { useAccount } from "../../hooks/session/useAccount.js";
 import Card from "../common/Card.js";
 import IconRow from "../common/IconRow.js";
 import MapPanel from "../common/MapPanel.js";

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useJoinNetwork } from "../../hooks/useJoinNetwork.js";
+import { useJoinNetwork } from "../../hooks/networks/useJoinNetwork.js";
 import RequestButton from "../common/RequestButton.js";
 
 const JoinButton = ({ network }) => {

@@ -7,7 +7,7 @@ import AppText from "../common/AppText.js";
 import IconRow from "../common/IconRow.js";
 import Pill from "../common/Pill.js";
 
-const STATUS_STYLES = {
+const PARTNERSHIP_APPEARANCE = {
   not_joined: { tone: "grey", icon: "ellipse-outline" },
   pending: { tone: "amber", icon: "time-outline" },
   approved: { tone: "green", icon: "checkmark-circle-outline" },
@@ -24,7 +24,10 @@ const NetworkSummary = ({ network }) => {
         <AppText bold style={styles.name}>
           {network.name}
         </AppText>
-        <Pill label={t(`status.${status}`)} {...STATUS_STYLES[status]} />
+        <Pill
+          label={t(`status.${status}`)}
+          {...PARTNERSHIP_APPEARANCE[status]}
+        />
       </View>
       <Divider style={styles.divider} />
       <IconRow icon="business-outline">

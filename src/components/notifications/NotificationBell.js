@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { RADIUS, SPACING } from "../../constant/theme.js";
-import { useUnreadCount } from "../../hooks/useUnreadCount.js";
+import { useUnreadCount } from "../../hooks/notifications/useUnreadCount.js";
 import AppText from "../common/AppText.js";
 import IconButton from "../common/IconButton.js";
 

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { getNotificationStyle } from "../../constant/notificationStyles.js";
+import { getNotificationAppearance } from "../../constant/appearance.js";
 import { SPACING } from "../../constant/theme.js";
 import { formatRecentTime } from "../../utils/formatDate.js";
 import AppText from "../common/AppText.js";
@@ -15,7 +15,7 @@ const NotificationCard = ({ notification, onPress }) => {
   return (
     <Card onPress={onPress}>
       <View style={styles.row}>
-        <IconCircle {...getNotificationStyle(notification.kind)} />
+        <IconCircle {...getNotificationAppearance(notification.kind)} />
         <View style={styles.text}>
           <AppText bold={isUnread}>{notification.title}</AppText>
           <AppText variant="secondary" muted={!isUnread}>

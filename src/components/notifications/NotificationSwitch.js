@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { getNotificationStyle } from "../../constant/notificationStyles.js";
-import { useAccount } from "../../hooks/useAccount.js";
+import { getNotificationAppearance } from "../../constant/appearance.js";
+import { useAccount } from "../../hooks/session/useAccount.js";
 import { updatePreferences } from "../../services/accountService.js";
 import ErrorNotice from "../common/ErrorNotice.js";
 import SwitchRow from "../common/SwitchRow.js";
@@ -19,7 +19,7 @@ const NotificationSwitch = ({ kind }) => {
   return (
     <>
       <SwitchRow
-        icon={getNotificationStyle(kind).icon}
+        icon={getNotificationAppearance(kind).icon}
         label={t(`settings.kinds.${kind}`)}
         value={update.isPending ? update.variables : notificationSettings[kind]}
         onChange={(isEnabled) => update.mutate(isEnabled)}

@@ -3,7 +3,7 @@ import { bagReturnSchema } from "@labpalam/rules";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { useFormSubmit } from "../../hooks/useFormSubmit.js";
+import { useFormSubmit } from "../../hooks/common/useFormSubmit.js";
 import { storeOrder } from "../../services/orderCache.js";
 import { recordBagReturn } from "../../services/orderService.js";
 import Button from "../common/Button.js";

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useOrderMutation } from "../../hooks/useOrderMutation.js";
+import { useOrderMutation } from "../../hooks/orders/useOrderMutation.js";
 import { cancelOrder } from "../../services/orderService.js";
 import Button from "../common/Button.js";
 import ConfirmDialog from "../common/ConfirmDialog.js";

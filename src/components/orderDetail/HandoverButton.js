@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useOrderMutation } from "../../hooks/useOrderMutation.js";
+import { useOrderMutation } from "../../hooks/orders/useOrderMutation.js";
 import { confirmHandover } from "../../services/orderService.js";
 import { formatTime } from "../../utils/formatDate.js";
 import Button from "../common/Button.js";

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { STATUS_APPEARANCE } from "../../constant/orderAppearance.js";
+import { STATUS_APPEARANCE } from "../../constant/appearance.js";
 import { SPACING } from "../../constant/theme.js";
 import { formatDateTime } from "../../utils/formatDate.js";
 import {

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useOrderMutation } from "../../hooks/useOrderMutation.js";
+import { useOrderMutation } from "../../hooks/orders/useOrderMutation.js";
 import { rateOrder } from "../../services/orderService.js";
 import AppText from "../common/AppText.js";
 import Button from "../common/Button.js";

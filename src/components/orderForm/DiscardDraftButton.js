@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useTheme } from "react-native-paper";
-import { useHasDraft } from "../../hooks/useHasDraft.js";
+import { useHasDraft } from "../../hooks/orders/useHasDraft.js";
 import { clearDraft } from "../../stores/draftStore.js";
 import ConfirmDialog from "../common/ConfirmDialog.js";
 import IconButton from "../common/IconButton.js";

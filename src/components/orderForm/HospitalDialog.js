@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useNetworks } from "../../hooks/useNetworks.js";
+import { useNetworks } from "../../hooks/networks/useNetworks.js";
 import { formatDistance } from "../../utils/formatNumber.js";
 import AppText from "../common/AppText.js";
 import Button from "../common/Button.js";

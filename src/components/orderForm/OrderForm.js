@@ -1,8 +1,8 @@
 import { PRIORITIES } from "@labpalam/rules";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { PRIORITY_APPEARANCE } from "../../constant/orderAppearance.js";
-import { useOrderForm } from "../../hooks/useOrderForm.js";
+import { PRIORITY_APPEARANCE } from "../../constant/appearance.js";
+import { useOrderForm } from "../../hooks/orders/useOrderForm.js";
 import { createDraft } from "../../utils/orderDraft.js";
 import Card from "../common/Card.js";
 import FormChoiceGroup from "../common/FormChoiceGroup.js";

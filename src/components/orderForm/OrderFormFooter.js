@@ -1,6 +1,6 @@
 import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { useIsOnline } from "../../hooks/useIsOnline.js";
+import { useIsOnline } from "../../hooks/common/useIsOnline.js";
 import Button from "../common/Button.js";
 import ErrorNotice from "../common/ErrorNotice.js";
 import FieldError from "../common/FieldError.js";

@@ -1,6 +1,6 @@
 import { isTrackedStatus } from "@labpalam/rules";
 import { useTranslation } from "react-i18next";
-import { useLiveOrder } from "../../hooks/useLiveOrder.js";
+import { useLiveOrder } from "../../hooks/orders/useLiveOrder.js";
 import { formatDuration } from "../../utils/formatNumber.js";
 import AppText from "../common/AppText.js";
 import IconRow from "../common/IconRow.js";

@@ -1,6 +1,6 @@
 import { isExpectedLate, isTrackedStatus } from "@labpalam/rules";
 import { useTranslation } from "react-i18next";
-import { useLiveOrder } from "../../hooks/useLiveOrder.js";
+import { useLiveOrder } from "../../hooks/orders/useLiveOrder.js";
 import { formatTime } from "../../utils/formatDate.js";
 import Notice from "../common/Notice.js";
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import {
   PRIORITY_APPEARANCE,
   TEMPERATURE_APPEARANCE,
-} from "../../constant/orderAppearance.js";
+} from "../../constant/appearance.js";
 import { SPACING } from "../../constant/theme.js";
 import Pill from "../common/Pill.js";
 

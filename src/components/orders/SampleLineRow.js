@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import {
   SAMPLE_TYPE_ICONS,
   TEMPERATURE_APPEARANCE,
-} from "../../constant/orderAppearance.js";
+} from "../../constant/appearance.js";
 import { SPACING } from "../../constant/theme.js";
 import { formatSampleName } from "../../utils/formatSamples.js";
 import AppText from "../common/AppText.js";

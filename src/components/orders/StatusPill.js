@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { STATUS_APPEARANCE } from "../../constant/orderAppearance.js";
+import { STATUS_APPEARANCE } from "../../constant/appearance.js";
 import Pill from "../common/Pill.js";
 
 const StatusPill = ({ status }) => {

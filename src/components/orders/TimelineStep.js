@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
-import { STATUS_APPEARANCE } from "../../constant/orderAppearance.js";
+import { STATUS_APPEARANCE } from "../../constant/appearance.js";
 import { RADIUS, SPACING } from "../../constant/theme.js";
 import { formatRecentTime } from "../../utils/formatDate.js";
 import AppText from "../common/AppText.js";

@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useFormSubmit } from "../../hooks/useFormSubmit.js";
+import { useFormSubmit } from "../../hooks/common/useFormSubmit.js";
 import { showToast } from "../../stores/toastStore.js";
 import ConfirmDialog from "../common/ConfirmDialog.js";
 import FormFrame from "../common/FormFrame.js";

@@ -1,16 +1,10 @@
 import { useTranslation } from "react-i18next";
+import { VERIFICATION_APPEARANCE } from "../../constant/appearance.js";
 import { formatDate } from "../../utils/formatDate.js";
 import { formatPhone } from "../../utils/formatPhone.js";
 import IconRow from "../common/IconRow.js";
 import Pill from "../common/Pill.js";
 import IdentityCard from "./IdentityCard.js";
-
-const VERIFICATION_STYLES = {
-  pending: { tone: "amber", icon: "time-outline" },
-  verified: { tone: "green", icon: "shield-checkmark-outline" },
-  refused: { tone: "red", icon: "close-circle-outline" },
-  suspended: { tone: "red", icon: "pause-circle-outline" },
-};
 
 const RiderIdentityCard = ({ rider, onEdit }) => {
   const { t } = useTranslation("profile");
@@ -23,7 +17,7 @@ const RiderIdentityCard = ({ rider, onEdit }) => {
     >
       <Pill
         label={t(`verification.${rider.verificationStatus}`)}
-        {...VERIFICATION_STYLES[rider.verificationStatus]}
+        {...VERIFICATION_APPEARANCE[rider.verificationStatus]}
       />
       <IconRow icon="business-outline">{rider.networkName}</IconRow>
       <IconRow icon="card-outline">{rider.plate}</IconRow>

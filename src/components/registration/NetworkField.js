@@ -1,6 +1,6 @@
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { useNetworks } from "../../hooks/useNetworks.js";
+import { useNetworks } from "../../hooks/networks/useNetworks.js";
 import AppText from "../common/AppText.js";
 import Card from "../common/Card.js";
 import FieldError from "../common/FieldError.js";

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { useSecondsLeft } from "../../hooks/useSecondsLeft.js";
+import { useSecondsLeft } from "../../hooks/common/useSecondsLeft.js";
 import Button from "../common/Button.js";
 
 /** Leads from another screen to the offer on Home. */

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { useScanQueue } from "../../hooks/useScanQueue.js";
+import { useScanQueue } from "../../hooks/rider/useScanQueue.js";
 import { formatTime } from "../../utils/formatDate.js";
-import { isUnsentEntry } from "../../utils/queuedJob.js";
 import { formatRefusal } from "../../utils/formatRefusal.js";
+import { isUnsentEntry } from "../../utils/queuedJob.js";
 import Notice from "../common/Notice.js";
 
 /** The refused and unsent queue entries of one job, or of every job when `orderId` is omitted. */

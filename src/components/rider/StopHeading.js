@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { STEP_APPEARANCE } from "../../constant/stepAppearance.js";
+import { STEP_APPEARANCE } from "../../constant/appearance.js";
 import { SPACING } from "../../constant/theme.js";
 import { formatTime } from "../../utils/formatDate.js";
 import AppText from "../common/AppText.js";

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { SPACING } from "../../constant/theme.js";
-import { useCameraPermission } from "../../hooks/useCameraPermission.js";
+import { useCameraPermission } from "../../hooks/common/useCameraPermission.js";
 import Button from "../common/Button.js";
 import Notice from "../common/Notice.js";
 import CameraDeniedNotice from "./CameraDeniedNotice.js";

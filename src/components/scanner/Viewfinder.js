@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { FIXED_COLORS, RADIUS, SPACING } from "../../constant/theme.js";
 import { device } from "../../device/index.js";
-import { useIsAppActive } from "../../hooks/useIsAppActive.js";
+import { useIsAppActive } from "../../hooks/common/useIsAppActive.js";
 import { createCodeFilter } from "../../utils/codeFilter.js";
 import AppText from "../common/AppText.js";
 import IconButton from "../common/IconButton.js";

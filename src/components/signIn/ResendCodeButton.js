@@ -2,7 +2,7 @@ import { MINUTE_MS } from "@labpalam/rules";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useSecondsLeft } from "../../hooks/useSecondsLeft.js";
+import { useSecondsLeft } from "../../hooks/common/useSecondsLeft.js";
 import { requestSignInCode } from "../../services/signInService.js";
 import { showToast } from "../../stores/toastStore.js";
 import AppText from "../common/AppText.js";

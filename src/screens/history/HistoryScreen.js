@@ -7,8 +7,8 @@ import ScreenFrame from "../../components/common/ScreenFrame.js";
 import UnderlineTabs from "../../components/common/UnderlineTabs.js";
 import HistoryOrderCard from "../../components/history/HistoryOrderCard.js";
 import HistorySearchBar from "../../components/history/HistorySearchBar.js";
-import { useOrderHistory } from "../../hooks/useOrderHistory.js";
-import { useToday } from "../../hooks/useToday.js";
+import { useToday } from "../../hooks/common/useToday.js";
+import { useOrderHistory } from "../../hooks/orders/useOrderHistory.js";
 
 const NO_FILTERS = { q: null, status: null, from: null, to: null };
 

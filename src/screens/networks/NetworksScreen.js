@@ -4,7 +4,7 @@ import QueryBoundary from "../../components/common/QueryBoundary.js";
 import ScreenFrame from "../../components/common/ScreenFrame.js";
 import NetworkCard from "../../components/networks/NetworkCard.js";
 import NoNetworksState from "../../components/networks/NoNetworksState.js";
-import { useNetworks } from "../../hooks/useNetworks.js";
+import { useNetworks } from "../../hooks/networks/useNetworks.js";
 
 const NetworksScreen = () => {
   const { t } = useTranslation("networks");

@@ -5,7 +5,7 @@ import Notice from "../../components/common/Notice.js";
 import ScreenFrame from "../../components/common/ScreenFrame.js";
 import Section from "../../components/common/Section.js";
 import NotificationSwitch from "../../components/notifications/NotificationSwitch.js";
-import { useAccount } from "../../hooks/useAccount.js";
+import { useAccount } from "../../hooks/session/useAccount.js";
 import { formatLogin } from "../../utils/formatPhone.js";
 
 const NotificationSettingsScreen = () => {

@@ -6,10 +6,10 @@ import IconButton from "../../components/common/IconButton.js";
 import PagedList from "../../components/common/PagedList.js";
 import ScreenFrame from "../../components/common/ScreenFrame.js";
 import NotificationCard from "../../components/notifications/NotificationCard.js";
-import { useMarkNotificationsRead } from "../../hooks/useMarkNotificationsRead.js";
-import { useOpenNotification } from "../../hooks/useOpenNotification.js";
-import { usePagedQuery } from "../../hooks/usePagedQuery.js";
-import { useUnreadCount } from "../../hooks/useUnreadCount.js";
+import { usePagedQuery } from "../../hooks/common/usePagedQuery.js";
+import { useMarkNotificationsRead } from "../../hooks/notifications/useMarkNotificationsRead.js";
+import { useOpenNotification } from "../../hooks/notifications/useOpenNotification.js";
+import { useUnreadCount } from "../../hooks/notifications/useUnreadCount.js";
 import {
   listNotifications,
   NOTIFICATION_KEYS,

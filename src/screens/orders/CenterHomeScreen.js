@@ -7,11 +7,11 @@ import IconRow from "../../components/common/IconRow.js";
 import QueryBoundary from "../../components/common/QueryBoundary.js";
 import ScreenFrame from "../../components/common/ScreenFrame.js";
 import Spinner from "../../components/common/Spinner.js";
-import { useAccount } from "../../hooks/useAccount.js";
-import { useHasDraft } from "../../hooks/useHasDraft.js";
-import { useNetworks } from "../../hooks/useNetworks.js";
-import { useOpenOrders } from "../../hooks/useOpenOrders.js";
-import { useRecentOrders } from "../../hooks/useRecentOrders.js";
+import { useNetworks } from "../../hooks/networks/useNetworks.js";
+import { useHasDraft } from "../../hooks/orders/useHasDraft.js";
+import { useOpenOrders } from "../../hooks/orders/useOpenOrders.js";
+import { useRecentOrders } from "../../hooks/orders/useRecentOrders.js";
+import { useAccount } from "../../hooks/session/useAccount.js";
 
 const CenterHomeScreen = ({ navigation }) => {
   const { t } = useTranslation("orders");

@@ -4,9 +4,9 @@ import EmptyState from "../../components/common/EmptyState.js";
 import ScreenFrame from "../../components/common/ScreenFrame.js";
 import Spinner from "../../components/common/Spinner.js";
 import OrderForm from "../../components/orderForm/OrderForm.js";
-import { useAccount } from "../../hooks/useAccount.js";
-import { useNetworks } from "../../hooks/useNetworks.js";
-import { useRecentOrders } from "../../hooks/useRecentOrders.js";
+import { useNetworks } from "../../hooks/networks/useNetworks.js";
+import { useRecentOrders } from "../../hooks/orders/useRecentOrders.js";
+import { useAccount } from "../../hooks/session/useAccount.js";
 import { getDraft } from "../../stores/draftStore.js";
 import {
   findDefaultHospital,

@@ -4,7 +4,7 @@ import QueryBoundary from "../../components/common/QueryBoundary.js";
 import ScreenFrame from "../../components/common/ScreenFrame.js";
 import OrderDetailCards from "../../components/orderDetail/OrderDetailCards.js";
 import RepeatOrderButton from "../../components/orders/RepeatOrderButton.js";
-import { useOrder } from "../../hooks/useOrder.js";
+import { useOrder } from "../../hooks/orders/useOrder.js";
 
 const OrderDetailScreen = ({ route }) => {
   const { t } = useTranslation("orders");

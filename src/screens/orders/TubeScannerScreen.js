@@ -5,7 +5,7 @@ import Notice from "../../components/common/Notice.js";
 import ScreenFrame from "../../components/common/ScreenFrame.js";
 import CodeScanner from "../../components/scanner/CodeScanner.js";
 import { device } from "../../device/index.js";
-import { useOpenOrders } from "../../hooks/useOpenOrders.js";
+import { useOpenOrders } from "../../hooks/orders/useOpenOrders.js";
 import { getDraft, saveDraft, useDraftStore } from "../../stores/draftStore.js";
 import { addTube } from "../../utils/tubeBarcodes.js";
 

@@ -4,7 +4,7 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import ProfileEditFrame from "../../components/profile/ProfileEditFrame.js";
 import CenterFields from "../../components/registration/CenterFields.js";
-import { useAccount } from "../../hooks/useAccount.js";
+import { useAccount } from "../../hooks/session/useAccount.js";
 import { updateCenter } from "../../services/accountService.js";
 import { listNetworks, NETWORK_KEYS } from "../../services/networkService.js";
 import { queryClient } from "../../services/queryClient.js";

@@ -4,7 +4,7 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import ProfileEditFrame from "../../components/profile/ProfileEditFrame.js";
 import RiderFields from "../../components/registration/RiderFields.js";
-import { useAccount } from "../../hooks/useAccount.js";
+import { useAccount } from "../../hooks/session/useAccount.js";
 import { updateRider } from "../../services/accountService.js";
 import { formatPhone } from "../../utils/formatPhone.js";
 

@@ -13,7 +13,7 @@ import RiderIdentityCard from "../../components/profile/RiderIdentityCard.js";
 import SignOutButton from "../../components/profile/SignOutButton.js";
 import { SPACING } from "../../constant/theme.js";
 import { device } from "../../device/index.js";
-import { useAccount } from "../../hooks/useAccount.js";
+import { useAccount } from "../../hooks/session/useAccount.js";
 import { formatLogin } from "../../utils/formatPhone.js";
 
 /** `signOutWarning` and `deleteWarning` are optional texts for the two confirmations. */

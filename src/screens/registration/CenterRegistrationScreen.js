@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import FormFrame from "../../components/common/FormFrame.js";
 import CenterFields from "../../components/registration/CenterFields.js";
 import ConsentField from "../../components/registration/ConsentField.js";
-import { useAccount } from "../../hooks/useAccount.js";
-import { useFormSubmit } from "../../hooks/useFormSubmit.js";
+import { useFormSubmit } from "../../hooks/common/useFormSubmit.js";
+import { useAccount } from "../../hooks/session/useAccount.js";
 import { registerCenter } from "../../services/accountService.js";
 import { formatPhone } from "../../utils/formatPhone.js";
 

@@ -4,8 +4,8 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import FormFrame from "../../components/common/FormFrame.js";
 import RiderFields from "../../components/registration/RiderFields.js";
-import { useAccount } from "../../hooks/useAccount.js";
-import { useFormSubmit } from "../../hooks/useFormSubmit.js";
+import { useFormSubmit } from "../../hooks/common/useFormSubmit.js";
+import { useAccount } from "../../hooks/session/useAccount.js";
 import { registerRider } from "../../services/accountService.js";
 import { formatPhone } from "../../utils/formatPhone.js";
 

@@ -5,7 +5,7 @@ import Notice from "../../components/common/Notice.js";
 import ScreenFrame from "../../components/common/ScreenFrame.js";
 import Section from "../../components/common/Section.js";
 import RoleCard from "../../components/registration/RoleCard.js";
-import { useAccount } from "../../hooks/useAccount.js";
+import { useAccount } from "../../hooks/session/useAccount.js";
 import { signOut } from "../../services/signInService.js";
 import { formatLogin } from "../../utils/formatPhone.js";
 

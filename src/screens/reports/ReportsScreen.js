@@ -8,8 +8,8 @@ import UnderlineTabs from "../../components/common/UnderlineTabs.js";
 import ExportButton from "../../components/reports/ExportButton.js";
 import PeriodStepper from "../../components/reports/PeriodStepper.js";
 import ReportCards from "../../components/reports/ReportCards.js";
-import { useReport } from "../../hooks/useReport.js";
-import { useToday } from "../../hooks/useToday.js";
+import { useToday } from "../../hooks/common/useToday.js";
+import { useReport } from "../../hooks/reports/useReport.js";
 import { getPeriodStart } from "../../utils/reportPeriods.js";
 
 const ReportsScreen = () => {

@@ -11,10 +11,10 @@ import FormTextField from "../../components/common/FormTextField.js";
 import Notice from "../../components/common/Notice.js";
 import QueryBoundary from "../../components/common/QueryBoundary.js";
 import ScreenFrame from "../../components/common/ScreenFrame.js";
-import { useAccount } from "../../hooks/useAccount.js";
-import { useFormSubmit } from "../../hooks/useFormSubmit.js";
-import { useGoBackWhen } from "../../hooks/useGoBackWhen.js";
-import { useJob } from "../../hooks/useJob.js";
+import { useFormSubmit } from "../../hooks/common/useFormSubmit.js";
+import { useGoBackWhen } from "../../hooks/common/useGoBackWhen.js";
+import { useJob } from "../../hooks/rider/useJob.js";
+import { useAccount } from "../../hooks/session/useAccount.js";
 import { recordFailure } from "../../services/scanService.js";
 
 const COMMON_REASONS = [

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useOpenWorkWarning } from "../../hooks/useOpenWorkWarning.js";
+import { useOpenWorkWarning } from "../../hooks/rider/useOpenWorkWarning.js";
 import ProfileScreen from "../profile/ProfileScreen.js";
 
 const RiderProfileScreen = () => {

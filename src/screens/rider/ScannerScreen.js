@@ -2,9 +2,9 @@ import { getNextScanStep } from "@labpalam/rules";
 import { useTranslation } from "react-i18next";
 import QueryBoundary from "../../components/common/QueryBoundary.js";
 import ScreenFrame from "../../components/common/ScreenFrame.js";
-import BatchScanner from "../../components/rider/BatchScanner.js";
-import { useGoBackWhen } from "../../hooks/useGoBackWhen.js";
-import { useJob } from "../../hooks/useJob.js";
+import BatchScanner from "../../components/scanner/BatchScanner.js";
+import { useGoBackWhen } from "../../hooks/common/useGoBackWhen.js";
+import { useJob } from "../../hooks/rider/useJob.js";
 
 /** The step is a route parameter, so one visit can never both pick up and deliver. */
 const ScannerScreen = ({ route }) => {

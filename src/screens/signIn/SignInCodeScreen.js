@@ -10,7 +10,7 @@ import IconButton from "../../components/common/IconButton.js";
 import CodeField from "../../components/signIn/CodeField.js";
 import ResendCodeButton from "../../components/signIn/ResendCodeButton.js";
 import SignInFrame from "../../components/signIn/SignInFrame.js";
-import { useFormSubmit } from "../../hooks/useFormSubmit.js";
+import { useFormSubmit } from "../../hooks/common/useFormSubmit.js";
 import { signIn } from "../../services/signInService.js";
 import { formatPhone } from "../../utils/formatPhone.js";
 

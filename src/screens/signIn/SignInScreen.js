@@ -9,7 +9,7 @@ import FormTextField from "../../components/common/FormTextField.js";
 import Notice from "../../components/common/Notice.js";
 import LanguageSwitch from "../../components/signIn/LanguageSwitch.js";
 import SignInFrame from "../../components/signIn/SignInFrame.js";
-import { useFormSubmit } from "../../hooks/useFormSubmit.js";
+import { useFormSubmit } from "../../hooks/common/useFormSubmit.js";
 import {
   getSignInMethods,
   requestSignInCode,

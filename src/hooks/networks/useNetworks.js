@@ -1,0 +1,9 @@
+import { useQuery } from "@tanstack/react-query";
+import { listNetworks, NETWORK_KEYS } from "../../services/networkService.js";
+
+export function useNetworks() {
+  return useQuery({
+    queryKey: NETWORK_KEYS.list,
+    queryFn: () => listNetworks(),
+  });
+}
