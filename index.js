@@ -3,6 +3,7 @@ import NetInfo from "@react-native-community/netinfo";
 import { registerRootComponent } from "expo";
 import { useCameraPermissions } from "expo-camera";
 import { randomUUID } from "expo-crypto";
+import { Linking } from "react-native";
 import App from "./App.js";
 import { alerts, enableForegroundNotifications } from "./src/device/alerts.js";
 import BarcodeCameraView from "./src/device/BarcodeCameraView.js";
@@ -37,6 +38,7 @@ installDevice({
   printer,
   DatePicker: NativeDatePicker,
   alerts,
+  openSettings: () => Linking.openSettings(),
   crashReports,
 });
 

@@ -7,7 +7,7 @@ import { showCode, useCameraPermission } from "./camera.js";
 import { config } from "./config.js";
 import { files } from "./files.js";
 import "./fonts.css";
-import { emitFix, location } from "./location.js";
+import { emitFix, location, openSettings } from "./location.js";
 import LeafletMapView from "./map/LeafletMapView.js";
 import { InterruptibleRequest, network } from "./network.js";
 import { printer } from "./printer.js";
@@ -42,6 +42,7 @@ export function installStandIns() {
     printer,
     DatePicker: StandInDatePicker,
     alerts,
+    openSettings,
     crashReports: { captureError: (error) => console.error(error) },
   });
 

@@ -40,14 +40,16 @@ export async function emitFix() {
   }
 }
 
+export async function openSettings() {
+  useStandInStore.setState((state) => ({
+    settingsOpenCount: state.settingsOpenCount + 1,
+  }));
+}
+
 export const location = {
   ...createPermissionMethods("locationPermission"),
 
-  async openSettings() {
-    useStandInStore.setState((state) => ({
-      settingsOpenCount: state.settingsOpenCount + 1,
-    }));
-  },
+  enableServices: async () => true,
 
   async getCurrentFix() {
     assertPermission();

@@ -19,6 +19,7 @@
  *   Also resolves when the user closes the print dialog.
  * @property {import("react").ComponentType<DatePickerProps>} DatePicker
  * @property {Alerts} alerts
+ * @property {() => Promise<void>} openSettings Opens the app's page in the system settings.
  * @property {{captureError: (error: unknown) => void}} crashReports
  */
 
@@ -117,10 +118,11 @@
  */
 
 /**
- * @typedef {object} Location
+ * @typedef {object} Location Permission for approximate location only counts as denied.
  * @property {() => Promise<Permission>} getPermission
  * @property {() => Promise<Permission>} requestPermission
- * @property {() => Promise<void>} openSettings Opens the app's page in the system settings.
+ * @property {() => Promise<boolean>} enableServices Resolves to whether the phone's location switch
+ *   is on, after prompting for it where the system can.
  * @property {() => Promise<LocationFix>} getCurrentFix Rejects with no permission or with location
  *   services off, and may never settle: callers apply their own timeout.
  * @property {() => Promise<LocationFix | null>} getLastKnownFix Of any age. Rejects with no

@@ -1,6 +1,5 @@
 import * as Location from "expo-location";
 import * as TaskManager from "expo-task-manager";
-import { Linking } from "react-native";
 
 const TASK_NAME = "rider-location";
 
@@ -13,6 +12,16 @@ function convertToFix({ coords, timestamp }) {
   };
 }
 
+/** An approximate position is kilometers off, so only the precise permission counts as granted. */
+function requirePrecision(permission) {
+  const isApproximate =
+    permission.android?.accuracy === "coarse" ||
+    permission.ios?.accuracy === "reduced";
+  return permission.granted && isApproximate
+    ? { status: "denied", granted: false, canAskAgain: false }
+    : permission;
+}
+
 /** Call at module scope: the system can start the task with no React tree mounted. */
 export function defineLocationTask(handleFixes) {
   TaskManager.defineTask(TASK_NAME, async ({ data, error }) => {
@@ -23,9 +32,19 @@ export function defineLocationTask(handleFixes) {
 
 /** @type {import("./index.js").Location} */
 export const location = {
-  getPermission: () => Location.getForegroundPermissionsAsync(),
-  requestPermission: () => Location.requestForegroundPermissionsAsync(),
-  openSettings: () => Linking.openSettings(),
+  getPermission: () =>
+    Location.getForegroundPermissionsAsync().then(requirePrecision),
+  requestPermission: () =>
+    Location.requestForegroundPermissionsAsync().then(requirePrecision),
+
+  async enableServices() {
+    if (await Location.hasServicesEnabledAsync()) return true;
+    // Prompts on Android, where a refusal rejects. Does nothing on iOS.
+    return Location.enableNetworkProviderAsync().then(
+      Location.hasServicesEnabledAsync,
+      () => false,
+    );
+  },
 
   async getCurrentFix() {
     return convertToFix(

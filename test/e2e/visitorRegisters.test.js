@@ -31,7 +31,7 @@ async function openRegistration(t, roleName, controls) {
 async function fillCenterDetails(page) {
   await fillFields(page, {
     "Center name": CENTER_NAME,
-    "Contact name": "Nimali Perera",
+    "Contact name": "Test Contact",
     "Contact phone": "011 234 5678",
     Address: "120 Galle Road, Colombo 03",
   });
@@ -75,7 +75,7 @@ test("with location denied, a tap on the map places the pin", async (t) => {
   });
   await fillCenterDetails(page);
   await pressButton(page, "Use my position");
-  await waitForText(page, /^Location access is off/);
+  await waitForText(page, /^Precise location access is off/);
 
   await page.getByRole("group", { name: "Tap to place your pin" }).click();
   await page.locator("[data-marker=pin]").waitFor();

@@ -14,7 +14,7 @@ const MyPositionButton = ({ onPosition }) => {
   const { permission, fix } = lookup.data ?? {};
   const settingsAction = {
     label: t("common:openSettings"),
-    onPress: () => device.location.openSettings(),
+    onPress: () => device.openSettings(),
   };
 
   return (

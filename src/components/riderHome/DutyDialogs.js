@@ -9,7 +9,7 @@ const DutyDialogs = ({ duty }) => {
 
   const openSettings = () => {
     duty.closeDialog();
-    device.location.openSettings();
+    device.openSettings();
   };
 
   return (

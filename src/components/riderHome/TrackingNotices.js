@@ -29,7 +29,7 @@ const TrackingNotices = ({ onAllowLocation }) => {
         message={t("duty.alertsBlocked")}
         action={{
           label: t("common:openSettings"),
-          onPress: () => device.location.openSettings(),
+          onPress: () => device.openSettings(),
         }}
       />
     );

@@ -8,7 +8,7 @@ const CameraDeniedNotice = ({ canAskAgain, onAskAgain }) => {
     ? { label: t("allowCamera"), onPress: () => onAskAgain() }
     : {
         label: t("common:openSettings"),
-        onPress: () => device.location.openSettings(),
+        onPress: () => device.openSettings(),
       };
 
   return (

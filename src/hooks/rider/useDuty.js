@@ -12,16 +12,21 @@ export function useDuty() {
 
   const closeDialog = () => setDialog(null);
 
+  const startDuty = async () => {
+    if (await device.location.enableServices()) mutate(true);
+    else setDialog("denied");
+  };
+
   const requestOnDuty = async () => {
     const { granted, canAskAgain } = await device.location.getPermission();
-    if (granted) mutate(true);
+    if (granted) await startDuty();
     else setDialog(canAskAgain ? "disclosure" : "denied");
   };
 
   const acceptDisclosure = async () => {
     closeDialog();
     const { granted } = await device.location.requestPermission();
-    if (granted) mutate(true);
+    if (granted) await startDuty();
     else setDialog("denied");
   };
 
