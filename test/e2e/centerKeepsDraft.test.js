@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { openOrderForm, submitOrderForm } from "../support/centerScreens.js";
+import { createAssignedOrder } from "../support/testOrders.js";
 import { startScenario } from "../support/testServer.js";
 
 const UNSENT_DRAFT_TEXT = "You have a draft that has not been sent";
@@ -148,4 +149,18 @@ test("repeating an order asks before it replaces a draft", async (t) => {
   await app.pressButton("Replace draft");
 
   assert.equal(await app.getField("Quantity").inputValue(), "9");
+});
+
+test("repeating an order closes the form of the draft that it replaces", async (t) => {
+  const { app, ...scenario } = await startWithOrderForm(t);
+  await app.pressButton("Scan tubes");
+  await createAssignedOrder(scenario);
+  await app.pressButton(/^Rider assigned/);
+
+  await app.pressButton("Repeat this order");
+  await app.pressButton("Replace draft");
+  await app.getButton("Request pickup").waitFor();
+  await app.pressButton("Back");
+
+  await assertNoDraft(app);
 });

@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { StackActions, useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { clearDraft, getDraft } from "../../stores/draftStore.js";
@@ -13,6 +13,8 @@ const RepeatOrderButton = ({ order, variant }) => {
 
   const repeatOrder = () => {
     setIsDialogVisible(false);
+    // A notification can open this order above the form or the scanner of the replaced draft.
+    navigation.dispatch(StackActions.popTo("Tabs"));
     clearDraft();
     navigation.navigate("NewOrder", { draft: createDraft(order) });
   };

@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { orderSchema } from "@labpalam/rules";
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useRef } from "react";
+import { useEffect } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { device } from "../../device/index.js";
@@ -20,8 +20,6 @@ export function useOrderForm({ initialDraft, onInvalid }) {
     resolver: zodResolver(orderSchema),
     defaultValues: initialDraft,
   });
-  // A keyboard can commit its last word while the screen closes, which must not revive the draft.
-  const isCreated = useRef(false);
 
   // Unlike watch, subscribe does not re-render the whole form on each keystroke.
   useEffect(
@@ -29,7 +27,9 @@ export function useOrderForm({ initialDraft, onInvalid }) {
       form.subscribe({
         formState: { values: true },
         callback: ({ values }) => {
-          if (!isCreated.current) saveDraft(values);
+          // A keyboard can commit its last word while the screen closes, which must not restore a
+          // draft that was just sent or discarded.
+          if (navigation.isFocused()) saveDraft(values);
         },
       }),
     [form],
@@ -64,7 +64,6 @@ export function useOrderForm({ initialDraft, onInvalid }) {
       showEarlierOrder(order.id);
       return;
     }
-    isCreated.current = true;
     if (getDraft()?.requestId === requestId) clearDraft();
     showOrder(order.id);
   };
