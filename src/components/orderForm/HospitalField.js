@@ -2,9 +2,10 @@ import { useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { translateFieldError } from "../../utils/formErrors.js";
+import DialogFrame from "../common/DialogFrame.js";
 import FieldFrame from "../common/FieldFrame.js";
 import PickerRow from "../common/PickerRow.js";
-import HospitalDialog from "./HospitalDialog.js";
+import HospitalOptions from "./HospitalOptions.js";
 
 const HospitalField = ({ form, hospitals }) => {
   const { t } = useTranslation("orders");
@@ -32,13 +33,17 @@ const HospitalField = ({ form, hospitals }) => {
         placeholder={t("form.chooseHospital")}
         onPress={() => setIsDialogVisible(true)}
       />
-      <HospitalDialog
+      <DialogFrame
         visible={isDialogVisible}
-        hospitals={hospitals}
-        value={field.value}
-        onChange={selectHospital}
+        title={t("form.chooseHospital")}
         onDismiss={() => setIsDialogVisible(false)}
-      />
+      >
+        <HospitalOptions
+          hospitals={hospitals}
+          value={field.value}
+          onChange={selectHospital}
+        />
+      </DialogFrame>
     </FieldFrame>
   );
 };

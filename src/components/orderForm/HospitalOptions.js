@@ -3,8 +3,6 @@ import { useTranslation } from "react-i18next";
 import { useNetworks } from "../../hooks/networks/useNetworks.js";
 import { formatDistance } from "../../utils/formatNumber.js";
 import AppText from "../common/AppText.js";
-import Button from "../common/Button.js";
-import DialogFrame from "../common/DialogFrame.js";
 import OptionList from "../common/OptionList.js";
 import QueryBoundary from "../common/QueryBoundary.js";
 import TextField from "../common/TextField.js";
@@ -12,9 +10,10 @@ import TextField from "../common/TextField.js";
 // A national network has hundreds of hospitals, too many to mount in a dialog.
 const MAX_LISTED_HOSPITALS = 12;
 
-const HospitalDialog = ({ visible, hospitals, value, onChange, onDismiss }) => {
+/** The search text is held inside the dialog's portal, whose late updates would move the cursor. */
+const HospitalOptions = ({ hospitals, value, onChange }) => {
   const { t } = useTranslation("orders");
-  const networks = useNetworks();
+  const networksQuery = useNetworks();
   const [searchText, setSearchText] = useState("");
 
   const searchTerm = searchText.trim().toLowerCase();
@@ -32,14 +31,7 @@ const HospitalDialog = ({ visible, hospitals, value, onChange, onDismiss }) => {
   }));
 
   return (
-    <DialogFrame
-      visible={visible}
-      title={t("form.chooseHospital")}
-      onDismiss={onDismiss}
-      actions={
-        <Button variant="text" label={t("common:cancel")} onPress={onDismiss} />
-      }
-    >
+    <>
       {hospitals.length > MAX_LISTED_HOSPITALS && (
         <TextField
           label={t("form.searchHospitals")}
@@ -54,7 +46,7 @@ const HospitalDialog = ({ visible, hospitals, value, onChange, onDismiss }) => {
           onChangeText={setSearchText}
         />
       )}
-      <QueryBoundary query={networks}>
+      <QueryBoundary query={networksQuery}>
         {() =>
           options.length > 0 ? (
             <OptionList
@@ -68,8 +60,8 @@ const HospitalDialog = ({ visible, hospitals, value, onChange, onDismiss }) => {
           )
         }
       </QueryBoundary>
-    </DialogFrame>
+    </>
   );
 };
 
-export default HospitalDialog;
+export default HospitalOptions;
