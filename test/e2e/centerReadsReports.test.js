@@ -181,3 +181,15 @@ test("the shared CSV keeps its BOM, a Sinhala name and a formula-like note as te
     [["නිමල්", `'=1+1,"x"\nsecond line`]],
   );
 });
+
+test("an export that failed is shared on Retry", async (t) => {
+  const { app } = await startWithThreeDeliveries(t);
+  await app.page.route("**/reports/export*", (route) => route.abort(), {
+    times: 1,
+  });
+  await app.pressButton("Export CSV");
+
+  await app.pressButton("Retry");
+
+  assert.equal((await app.waitForSharedFile()).mimeType, "text/csv");
+});

@@ -2,10 +2,9 @@ import { useTranslation } from "react-i18next";
 import { useOrderMutation } from "../../hooks/orders/useOrderMutation.js";
 import { confirmHandover } from "../../services/orderService.js";
 import { formatTime } from "../../utils/formatDate.js";
-import Button from "../common/Button.js";
-import ErrorNotice from "../common/ErrorNotice.js";
 import FieldFrame from "../common/FieldFrame.js";
 import IconRow from "../common/IconRow.js";
+import RequestButton from "../common/RequestButton.js";
 
 const HandoverButton = ({ order }) => {
   const { t } = useTranslation("orders");
@@ -21,11 +20,10 @@ const HandoverButton = ({ order }) => {
 
   return (
     <FieldFrame hint={t("rider.handoverHint")}>
-      <ErrorNotice error={handover.error} />
-      <Button
+      <RequestButton
         variant="outlined"
         label={t("rider.confirmHandover")}
-        loading={handover.isPending}
+        request={handover}
         onPress={() => handover.mutate()}
       />
     </FieldFrame>

@@ -3,9 +3,8 @@ import { useTranslation } from "react-i18next";
 import { useOrderMutation } from "../../hooks/orders/useOrderMutation.js";
 import { rateOrder } from "../../services/orderService.js";
 import AppText from "../common/AppText.js";
-import Button from "../common/Button.js";
 import Card from "../common/Card.js";
-import ErrorNotice from "../common/ErrorNotice.js";
+import RequestButton from "../common/RequestButton.js";
 import StarPicker from "./StarPicker.js";
 
 /** A rating is final, so a tap on a star only selects it. */
@@ -29,11 +28,10 @@ const RatingCard = ({ order }) => {
         disabled={isRated || rating.isPending}
         onChange={setSelectedRating}
       />
-      <ErrorNotice error={rating.error} />
       {!isRated && selectedRating > 0 && (
-        <Button
+        <RequestButton
           label={t("rating.submit")}
-          loading={rating.isPending}
+          request={rating}
           onPress={() => rating.mutate()}
         />
       )}

@@ -1,8 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { shareReportCsv } from "../../services/reportService.js";
-import Button from "../common/Button.js";
-import ErrorNotice from "../common/ErrorNotice.js";
+import RequestButton from "../common/RequestButton.js";
 
 const ExportButton = ({ period, date }) => {
   const { t } = useTranslation("reports");
@@ -11,15 +10,12 @@ const ExportButton = ({ period, date }) => {
   });
 
   return (
-    <>
-      <ErrorNotice error={csvExport.error} />
-      <Button
-        icon="share-outline"
-        label={t("export")}
-        loading={csvExport.isPending}
-        onPress={() => csvExport.mutate()}
-      />
-    </>
+    <RequestButton
+      icon="share-outline"
+      label={t("export")}
+      request={csvExport}
+      onPress={() => csvExport.mutate()}
+    />
   );
 };
 
