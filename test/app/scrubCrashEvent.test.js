@@ -3,7 +3,7 @@ import { test } from "node:test";
 import { scrubCrashEvent } from "../../src/device/scrubCrashEvent.js";
 
 const PRIVATE_VALUES = [
-  "Nimal Perera",
+  "Test Rider",
   "+94771234567",
   "nimal@example.lk",
   "6.9147",
@@ -92,6 +92,6 @@ test("a scrubbed event keeps the stack trace, the release and the kind of phone"
 test("an event with only a message loses it", () => {
   assert.doesNotMatch(
     JSON.stringify(scrubCrashEvent({ message: PRIVATE_TEXT })),
-    /Nimal/,
+    /Test Rider/,
   );
 });

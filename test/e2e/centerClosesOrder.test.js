@@ -82,7 +82,7 @@ test("an unaccounted bag stays on Home until its return is recorded", async (t) 
   });
   const app = await openCenterHome(t, scenario);
 
-  await app.getOrderCard(order).getByText("Bag not accounted for").click();
+  await app.getOrderCard(order).getByText("Bag unaccounted for").click();
   await app.pressButton("Record return");
   await app.getField("Note (optional)").fill("Seal intact");
   await app.pressButton("Yes, the bag is back");
@@ -106,7 +106,7 @@ test("the lab receipt shows who received the bag and what was rejected", async (
   });
   const app = await openOrderDetail(t, scenario, order);
 
-  recordLabReceipt(scenario.server, order, [
+  const receiptLines = [
     {
       outcome: "rejected",
       receivedCount: 2,
@@ -114,10 +114,11 @@ test("the lab receipt shows who received the bag and what was rejected", async (
       reason: "clotted",
     },
     { outcome: "accepted_with_note", note: "Lid was loose" },
-  ]);
+  ];
+  recordLabReceipt(scenario.server, order, receiptLines, "Test Desk");
 
   await app.getText("2 samples rejected by the lab").waitFor();
-  await app.getText("Received by Dilani Fernando").waitFor();
+  await app.getText("Received by Test Desk").waitFor();
   await app.getText("2 of 3 received").waitFor();
   await app.getText("1 rejected: Clotted; 1 rejected: Missing").waitFor();
   await app.getText("Lid was loose").waitFor();

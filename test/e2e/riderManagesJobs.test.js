@@ -33,7 +33,7 @@ async function startWithUnaccountedBag(t) {
   await scenario.rider.post(`/orders/${scenario.order.id}/fail`, {
     reason: "Flat tyre",
   });
-  await waitForText(scenario.page, "Bag not accounted for");
+  await waitForText(scenario.page, "Bag unaccounted for");
   return scenario;
 }
 

@@ -141,5 +141,5 @@ test("a pickup that the server refuses stays visible until dismissed, and its ba
     .click();
 
   await waitForNoText(page, refusalText);
-  await waitForText(page, "Bag not accounted for");
+  await waitForText(page, "Bag unaccounted for");
 });

@@ -23,7 +23,7 @@ const HomeHeader = ({ name }) => {
           <AppText variant="secondary" muted>
             {t("greeting")}
           </AppText>
-          <AppText variant="section" role="heading" numberOfLines={2}>
+          <AppText variant="section" role="heading" numberOfLines={1}>
             {name}
           </AppText>
         </View>

@@ -33,6 +33,7 @@ const PagedList = ({ query, renderItem, empty, header }) => {
           data={items}
           renderItem={renderItem}
           ListHeaderComponent={header}
+          ListHeaderComponentStyle={styles.header}
           ListEmptyComponent={empty}
           ListFooterComponent={renderFooter()}
           ListFooterComponentStyle={styles.footer}
@@ -51,6 +52,7 @@ const PagedList = ({ query, renderItem, empty, header }) => {
 };
 
 const styles = StyleSheet.create({
+  header: { marginBottom: SPACING.medium },
   footer: { marginTop: SPACING.medium },
   content: { flexGrow: 1, padding: SPACING.large },
 });
