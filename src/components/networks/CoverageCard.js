@@ -1,18 +1,15 @@
 import { useTranslation } from "react-i18next";
 import { useAccount } from "../../hooks/session/useAccount.js";
+import { createSiteMarker } from "../../utils/siteMarker.js";
 import Card from "../common/Card.js";
 import IconRow from "../common/IconRow.js";
 import MapPanel from "../common/MapPanel.js";
-
-function createMarker(kind, { id, name, lat, lng }) {
-  return { id, kind, lat, lng, title: name };
-}
 
 const CoverageCard = ({ network }) => {
   const { t } = useTranslation("networks");
   const { center } = useAccount();
   const hospitalMarkers = network.hospitals.map((hospital) =>
-    createMarker("hospital", hospital),
+    createSiteMarker("hospital", hospital),
   );
 
   return (
@@ -22,7 +19,7 @@ const CoverageCard = ({ network }) => {
         accessibilityLabel={t("coverage.mapLabel")}
         unavailableMessage={t("coverage.mapUnavailable")}
         polygons={network.serviceAreas}
-        markers={[...hospitalMarkers, createMarker("center", center)]}
+        markers={[...hospitalMarkers, createSiteMarker("center", center)]}
       />
       {network.coversCenter ? (
         <IconRow icon="checkmark-circle-outline" tone="green">

@@ -7,17 +7,10 @@ import { SPACING } from "../../constant/theme.js";
 import { useClockSelector } from "../../hooks/common/useClockSelector.js";
 import { useLiveOrder } from "../../hooks/orders/useLiveOrder.js";
 import { formatTime } from "../../utils/formatDate.js";
+import { createSiteMarker } from "../../utils/siteMarker.js";
 import AppText from "../common/AppText.js";
 import MapPanel from "../common/MapPanel.js";
 import Pill from "../common/Pill.js";
-
-const createSiteMarker = (kind, { name, lat, lng }) => ({
-  id: kind,
-  kind,
-  title: name,
-  lat,
-  lng,
-});
 
 const decodePoints = (polyline) =>
   decode(polyline).map(([lat, lng]) => ({ lat, lng }));

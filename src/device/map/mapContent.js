@@ -1,6 +1,7 @@
+import { SRI_LANKA_BOUNDS } from "@labpalam/rules";
+
 // Shared by the phone's map and the browser's. `content` is `{markers, polygons, route}`.
 
-const SRI_LANKA_BOUNDS = { south: 5.8, west: 79.5, north: 9.95, east: 82 };
 const MIN_SPAN_DEGREES = 0.008;
 // Leaves room for the image of a marker at the edge of the content.
 const SPAN_MULTIPLIER = 1.8;

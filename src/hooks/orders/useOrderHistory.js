@@ -1,16 +1,17 @@
+import { useIsFocused } from "@react-navigation/native";
 import { ORDER_KEYS } from "../../services/orderCache.js";
 import { listOrders } from "../../services/orderService.js";
 import { usePagedQuery } from "../common/usePagedQuery.js";
-import { useRefetchOnFocus } from "../common/useRefetchOnFocus.js";
 
 /** `filters` is `{q, status, from, to}`; a null value does not filter. */
 export function useOrderHistory(filters) {
-  useRefetchOnFocus(ORDER_KEYS.history);
+  const isFocused = useIsFocused();
 
   return usePagedQuery({
     queryKey: [...ORDER_KEYS.history, filters],
     fetchPage: (cursor) => listOrders({ ...filters, cursor }),
     // A refetch requests every loaded page, so only an order event or a reconnect makes it stale.
     staleTime: Infinity,
+    enabled: isFocused,
   });
 }

@@ -20,7 +20,7 @@ const HistoryScreen = () => {
   // The search bar holds its own text, and is remounted to clear it.
   const [searchBarKey, setSearchBarKey] = useState(0);
   const today = useToday();
-  const history = useOrderHistory(filters);
+  const historyQuery = useOrderHistory(filters);
 
   const updateFilters = (changes) =>
     setFilters((currentFilters) => ({ ...currentFilters, ...changes }));
@@ -69,7 +69,7 @@ const HistoryScreen = () => {
       {/* The key scrolls to the top for new filters, and redraws "Today" at midnight. */}
       <PagedList
         key={JSON.stringify([filters, today])}
-        query={history}
+        query={historyQuery}
         renderItem={renderOrder}
         empty={emptyState}
       />

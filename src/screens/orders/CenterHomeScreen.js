@@ -16,21 +16,21 @@ import { useAccount } from "../../hooks/session/useAccount.js";
 const CenterHomeScreen = ({ navigation }) => {
   const { t } = useTranslation("orders");
   const { center } = useAccount();
-  const openOrders = useOpenOrders();
-  const recentOrders = useRecentOrders();
+  const openOrdersQuery = useOpenOrders();
+  const recentOrdersQuery = useRecentOrders();
   // Loaded here also so that New order opens with its hospitals ready.
-  const networks = useNetworks();
+  const networksQuery = useNetworks();
   const hasDraft = useHasDraft();
 
   const renderOrders = (orders) => {
-    if (orders.length === 0 && !recentOrders.isFetched) return <Spinner />;
-    if (orders.length === 0 && recentOrders.data?.length === 0)
-      return <FirstOrderPrompt networks={networks.data} />;
+    if (orders.length === 0 && !recentOrdersQuery.isFetched) return <Spinner />;
+    if (orders.length === 0 && recentOrdersQuery.data?.length === 0)
+      return <FirstOrderPrompt networks={networksQuery.data} />;
     return (
       <OpenOrderList
         orders={orders}
-        recentOrders={recentOrders.data ?? []}
-        onRefresh={openOrders.refetch}
+        recentOrders={recentOrdersQuery.data ?? []}
+        onRefresh={openOrdersQuery.refetch}
       />
     );
   };
@@ -56,7 +56,7 @@ const CenterHomeScreen = ({ navigation }) => {
       footer={footer}
       scroll={false}
     >
-      <QueryBoundary query={openOrders}>{renderOrders}</QueryBoundary>
+      <QueryBoundary query={openOrdersQuery}>{renderOrders}</QueryBoundary>
     </ScreenFrame>
   );
 };

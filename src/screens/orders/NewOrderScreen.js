@@ -17,13 +17,13 @@ import {
 const NewOrderScreen = ({ navigation, route }) => {
   const { t } = useTranslation("orders");
   const { center } = useAccount();
-  const networks = useNetworks();
+  const networksQuery = useNetworks();
   const lastOrder = useRecentOrders().data?.[0];
   const [draft] = useState(() => route.params?.draft ?? getDraft());
-  const hospitals = listApprovedHospitals(networks.data ?? [], center);
+  const hospitals = listApprovedHospitals(networksQuery.data ?? [], center);
 
   // A draft names its hospital, so it opens without waiting for a slow or absent connection.
-  if (!draft && !networks.isFetched) {
+  if (!draft && !networksQuery.isFetched) {
     return (
       <ScreenFrame title={t("form.title")}>
         <Spinner />
@@ -31,7 +31,7 @@ const NewOrderScreen = ({ navigation, route }) => {
     );
   }
 
-  if (networks.data && hospitals.length === 0) {
+  if (networksQuery.data && hospitals.length === 0) {
     return (
       <ScreenFrame title={t("form.title")}>
         <EmptyState

@@ -12,10 +12,8 @@ const OrderDetailScreen = ({ route }) => {
   const orderQuery = useOrder(orderId);
   const order = orderQuery.data;
 
-  // A notification tap reuses this screen for another order: the key resets its scroll and input.
   return (
     <ScreenFrame
-      key={orderId}
       title={
         order ? t("orderNumber", { number: order.number }) : t("detail.title")
       }
