@@ -7,18 +7,12 @@ import {
   assertRefusal,
 } from "../../support/assertRefusal.js";
 import { countRows } from "../../support/countRows.js";
+import { requestCode } from "../../support/requestCode.js";
 import { startTestServer } from "../../support/testServer.js";
 import { readSignInCode, signIn } from "../../support/testUsers.js";
 
 const EMAIL = "desk@example.com";
 
-const requestCode = (server, login, headers) =>
-  createApiClient(server.url).request(
-    "POST",
-    "/sign-in/code",
-    { login },
-    headers,
-  );
 const submitCode = (server, login, code) =>
   createApiClient(server.url).request("POST", "/sign-in", { login, code });
 
