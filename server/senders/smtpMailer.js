@@ -3,10 +3,10 @@ import { SEND_TIMEOUT_MS } from "../notifications/channels.js";
 
 const LOOPBACK_HOSTNAME = /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/i;
 
-/** A loopback relay needs no TLS, and usually offers a self-signed certificate that would fail. */
+/** A loopback relay needs no TLS. If it offers TLS, its certificate is usually self-signed. */
 export const getTlsOptions = (smtpUrl) =>
   LOOPBACK_HOSTNAME.test(new URL(smtpUrl).hostname)
-    ? { ignoreTLS: true }
+    ? { tls: { rejectUnauthorized: false } }
     : { requireTLS: true, tls: { rejectUnauthorized: true } };
 
 /** @returns {import("../notifications/channels.js").Mailer} */

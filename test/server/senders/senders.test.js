@@ -66,6 +66,28 @@ test("a loopback relay with a self-signed certificate gets mail", async (t) => {
   assert.equal(mails[0].to, MAIL.to);
 });
 
+test("a loopback relay that requires STARTTLS before AUTH gets mail", async (t) => {
+  const { url, mails } = await startSmtpServer(t, {
+    ...WITH_SELF_SIGNED_TLS,
+    authOptional: false,
+    onAuth: ({ username }, _session, reply) => reply(null, { user: username }),
+  });
+  await createSmtpMailer({
+    smtpUrl: url.replace("//", "//labpalam:password@"),
+    from: MAIL.from,
+  }).send(MAIL);
+  assert.equal(mails[0].to, MAIL.to);
+});
+
+test("a loopback smtps:// relay with a self-signed certificate gets mail", async (t) => {
+  const { url, mails } = await startSmtpServer(t, { secure: true });
+  await createSmtpMailer({
+    smtpUrl: url.replace("smtp:", "smtps:"),
+    from: MAIL.from,
+  }).send(MAIL);
+  assert.equal(mails[0].to, MAIL.to);
+});
+
 test("the mailer signs in with the decoded password of SMTP_URL", async (t) => {
   const passwords = [];
   const { url } = await startSmtpServer(t, {
