@@ -1,3 +1,5 @@
+import http from "node:http";
+import https from "node:https";
 import { SEND_TIMEOUT_MS } from "../notifications/channels.js";
 
 // SMS data codings, as Kannel numbers them. Sinhala and Tamil need UCS-2, which holds fewer characters.
@@ -15,6 +17,16 @@ const fillTemplate = (urlTemplate, { to, text }) => {
   );
 };
 
+/** Unlike fetch, node:http sends a URL's credentials as Basic authentication, and follows no redirect. */
+const requestStatusCode = (url) =>
+  new Promise((resolve, reject) => {
+    const client = url.protocol === "https:" ? https : http;
+    client
+      .get(url, { signal: AbortSignal.timeout(SEND_TIMEOUT_MS) })
+      .on("response", (response) => resolve(response.resume().statusCode))
+      .on("error", reject);
+  });
+
 /**
  * Sends each SMS as a GET request to `urlTemplate`, with {to}, {text} and {coding} filled in.
  *
@@ -22,21 +34,13 @@ const fillTemplate = (urlTemplate, { to, text }) => {
  */
 export const createSmsGateway = (urlTemplate) => ({
   async send(sms) {
-    const response = await fetch(fillTemplate(urlTemplate, sms), {
-      // A redirect to a login page would otherwise count as a sent message.
-      redirect: "manual",
-      signal: AbortSignal.timeout(SEND_TIMEOUT_MS),
-    }).catch((error) => {
-      // fetch wraps the error that has the useful code, such as ECONNREFUSED.
-      throw error.cause ?? error;
-    });
-    await response.body?.cancel();
-    if (!response.ok) {
+    const statusCode = await requestStatusCode(
+      new URL(fillTemplate(urlTemplate, sms)),
+    );
+    if (statusCode >= 300) {
       throw Object.assign(
-        new Error(`The SMS gateway returned status ${response.status}`),
-        {
-          code: `HTTP_${response.status}`,
-        },
+        new Error(`The SMS gateway returned status ${statusCode}`),
+        { code: `HTTP_${statusCode}` },
       );
     }
   },

@@ -42,16 +42,18 @@ export const startSmtpServer = async (
   };
 };
 
-/** An HTTP SMS gateway on loopback that records each request's query in `queries`. */
+/** An HTTP SMS gateway on loopback that records each request in `queries` and `authorizationHeaders`. */
 export const startSmsGateway = async (
   testContext,
   { status = 202, headers } = {},
 ) => {
   const queries = [];
+  const authorizationHeaders = [];
   const httpServer = http.createServer((request, response) => {
     queries.push(
       Object.fromEntries(new URL(request.url, "http://127.0.0.1").searchParams),
     );
+    authorizationHeaders.push(request.headers.authorization);
     response.writeHead(status, headers).end();
   });
   await once(httpServer.listen(0, "127.0.0.1"), "listening");
@@ -59,5 +61,6 @@ export const startSmsGateway = async (
   return {
     urlTemplate: `http://127.0.0.1:${httpServer.address().port}/send?to={to}&text={text}&coding={coding}`,
     queries,
+    authorizationHeaders,
   };
 };

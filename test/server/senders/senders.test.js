@@ -116,6 +116,14 @@ test("Sinhala text asks the gateway for UCS-2", async (t) => {
   assert.deepEqual(queries, [{ ...SMS, text: "කේතය", coding: "2" }]);
 });
 
+test("the credentials in SMS_GATEWAY_URL are sent as Basic authentication", async (t) => {
+  const { urlTemplate, authorizationHeaders } = await startSmsGateway(t);
+  await createSmsGateway(urlTemplate.replace("//", "//labpalam:p%40ss@")).send(
+    SMS,
+  );
+  assert.deepEqual(authorizationHeaders, [`Basic ${btoa("labpalam:p@ss")}`]);
+});
+
 for (const status of [302, 403, 503]) {
   test(`a gateway's status ${status} is a failure`, async (t) => {
     const { urlTemplate } = await startSmsGateway(t, {
