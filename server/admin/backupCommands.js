@@ -2,7 +2,7 @@ import { existsSync, renameSync } from "node:fs";
 import Database from "better-sqlite3";
 import { lockDataDirectory } from "../dataDirectory.js";
 import { getDatabasePath } from "../db/connection.js";
-import { getDataDirectory } from "./commandContext.js";
+import { getDataDirectory, resolveFileArgument } from "./commandContext.js";
 import { copyDatabase } from "./databaseCopy.js";
 
 const DATABASE_FILE_SUFFIXES = ["", "-wal", "-shm"];
@@ -69,11 +69,11 @@ export const registerBackupCommands = (program) => {
     .description(
       "write a verified copy of the database, even while the server runs",
     )
-    .argument("<file>", "a new file")
+    .argument("<file>", "a new file", resolveFileArgument)
     .action(createBackup);
   program
     .command("restore")
     .description("replace the database with a backup; stop the server first")
-    .argument("<file>", "a file that backup wrote")
+    .argument("<file>", "a file that backup wrote", resolveFileArgument)
     .action(restoreBackup);
 };

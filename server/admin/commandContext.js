@@ -1,3 +1,4 @@
+import path from "node:path";
 import { InvalidArgumentError } from "commander";
 import { systemClock } from "../clock.js";
 import { createDirectoryServices } from "../createServices.js";
@@ -50,3 +51,7 @@ export const createArgumentParser = (schema) => (text) => {
     );
   return data;
 };
+
+/** npm runs a script in the project's root, and passes the operator's working directory as INIT_CWD. */
+export const resolveFileArgument = (filePath) =>
+  path.resolve(process.env.INIT_CWD ?? ".", filePath);

@@ -1,6 +1,10 @@
 import { isInSriLanka } from "@labpalam/rules";
 import { bbox } from "@turf/bbox";
-import { getNetworkByName, runWithServices } from "./commandContext.js";
+import {
+  getNetworkByName,
+  resolveFileArgument,
+  runWithServices,
+} from "./commandContext.js";
 import { formatCount } from "./formatting.js";
 import { parseHospitalCsv } from "./imports/hospitalCsv.js";
 import { readImportFile } from "./imports/importFile.js";
@@ -63,12 +67,17 @@ export const registerImportCommands = (program) => {
     .argument(
       "<file>",
       "a CSV file with name, lat, lng, and optionally tier and address",
+      resolveFileArgument,
     )
     .action(importHospitals);
   addImportCommand(
     program.command("areas").description("import a network's service areas"),
   )
     .description("replace the service areas, and recheck approved centers")
-    .argument("<file>", "a GeoJSON file of Polygons or MultiPolygons")
+    .argument(
+      "<file>",
+      "a GeoJSON file of Polygons or MultiPolygons",
+      resolveFileArgument,
+    )
     .action(importAreas);
 };

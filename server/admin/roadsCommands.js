@@ -5,7 +5,11 @@ import { importRoads } from "../routing/import/roadImport.js";
 import { loadRoadMap } from "../routing/roadMapFile.js";
 import { parseRouteRequest } from "../routing/routeRequest.js";
 import { createRoutingService } from "../routing/routingService.js";
-import { getDataDirectory, runWithServices } from "./commandContext.js";
+import {
+  getDataDirectory,
+  resolveFileArgument,
+  runWithServices,
+} from "./commandContext.js";
 
 async function runImport(extractPath) {
   const dataDirectory = getDataDirectory();
@@ -55,7 +59,7 @@ export function registerRoadsCommands(program) {
   roads
     .command("import")
     .description("replace the road map with an OpenStreetMap extract")
-    .argument("<file>", "an .osm.pbf file")
+    .argument("<file>", "an .osm.pbf file", resolveFileArgument)
     .action(runImport);
   roads
     .command("route")
