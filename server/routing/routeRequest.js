@@ -16,9 +16,12 @@ const EXPECTED_POINT =
 const EXPECTED_VALUES = {
   from: EXPECTED_POINT,
   to: EXPECTED_POINT,
-  at: "an ISO 8601 time with a UTC offset, or epoch milliseconds",
+  at: "a time with seconds and a UTC offset, such as 2027-01-08T12:00:00+05:30, or epoch milliseconds",
   vehicle: `one of ${VEHICLES.join(", ")}`,
 };
+
+// As in the API, null is an absent value.
+const omitNullValue = (_key, value) => value ?? undefined;
 
 function describeIssue({ path: [field] }) {
   return field
@@ -31,7 +34,7 @@ export function parseRouteRequest(line) {
   let json;
   try {
     // trim() also removes the byte order mark that some editors put before the first line.
-    json = JSON.parse(line.trim());
+    json = JSON.parse(line.trim(), omitNullValue);
   } catch (error) {
     return { error: `Invalid JSON: ${error.message}.` };
   }

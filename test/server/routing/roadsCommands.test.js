@@ -102,6 +102,15 @@ test("a request's ISO time is read with its offset", () => {
   );
 });
 
+test("a null at or vehicle takes its default", () => {
+  assert.deepEqual(
+    parseRouteRequest(formatRequest({ at: null, vehicle: null })),
+    {
+      request: { from: REQUEST.from, to: REQUEST.to, vehicle: "motorbike" },
+    },
+  );
+});
+
 for (const [description, line, expectedMessage] of [
   ["invalid JSON", "{from:", /^Invalid JSON/],
   ["no destination", formatRequest({ to: undefined }), /^to must be/],
