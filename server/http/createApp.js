@@ -4,7 +4,7 @@ import { getSchemaVersion } from "../db/migrate.js";
 import { createPortalRouter } from "../portal/portalRouter.js";
 import { Refusal } from "../Refusal.js";
 import { createApiRouter } from "./apiRouter.js";
-import { createErrorHandler } from "./errorHandler.js";
+import { createErrorLogger, sendJsonError } from "./errorHandler.js";
 import { createRequestLogger } from "./requestLogger.js";
 
 /** Riders pay for each header 4,320 times a shift, so the headers for browsers are the portal's alone. */
@@ -48,6 +48,6 @@ export const createApp = ({
   app.use(() => {
     throw new Refusal("not_found");
   });
-  app.use(createErrorHandler(logger));
+  app.use(createErrorLogger(logger), sendJsonError);
   return app;
 };

@@ -48,15 +48,22 @@ export const describeError = (error, t) => {
   };
 };
 
-export const createErrorHandler =
-  (logger) => (error, request, response, _next) => {
-    const { status, ...description } = describeError(
-      error,
-      getTranslator(getRequestLanguage(request)),
-    );
-    response.locals.errorCode = description.code;
-    if (status === 500) logger.error({ err: error }, "Request failed");
-    // A truncated stream must not look complete to the client.
-    if (response.headersSent) response.destroy();
-    else response.status(status).json({ error: description });
+/** Logs a server fault, gives the request's log line its error code, and passes the error on. */
+export const createErrorLogger =
+  (logger) => (error, _request, response, next) => {
+    const code = getErrorCode(error);
+    response.locals.errorCode = code;
+    if (code === "internal_error")
+      logger.error({ err: error }, "Request failed");
+    next(error);
   };
+
+export const sendJsonError = (error, request, response, _next) => {
+  const { status, ...description } = describeError(
+    error,
+    getTranslator(getRequestLanguage(request)),
+  );
+  // A truncated stream must not look complete to the client.
+  if (response.headersSent) response.destroy();
+  else response.status(status).json({ error: description });
+};

@@ -2,10 +2,11 @@ import { createRequire } from "node:module";
 import { fileURLToPath } from "node:url";
 import cookieParser from "cookie-parser";
 import express from "express";
+import { createErrorLogger } from "../http/errorHandler.js";
 import { Refusal } from "../Refusal.js";
 import { createBoardRouter } from "./board/boardRouter.js";
 import { createDeskRouter } from "./desk/deskRouter.js";
-import { createErrorHandler } from "./http/errorHandler.js";
+import { sendPortalError } from "./http/errorHandler.js";
 import { parseForm } from "./http/forms.js";
 import { requireSameOrigin, setSecurityHeaders } from "./http/security.js";
 import { createAuthenticator, requireRole } from "./http/session.js";
@@ -48,4 +49,4 @@ export const createPortalRouter = (services, limits) =>
     .use(() => {
       throw new Refusal("not_found");
     })
-    .use(createErrorHandler(services.logger));
+    .use(createErrorLogger(services.logger), sendPortalError);
