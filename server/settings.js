@@ -1,5 +1,4 @@
 import { existsSync } from "node:fs";
-import { isIP } from "node:net";
 import path from "node:path";
 import { z } from "zod";
 
@@ -7,14 +6,19 @@ const ENVIRONMENT_FILE = ".env";
 const MIN_SECRET_LENGTH = 32;
 const SENDER_ADDRESS =
   /^([^\s@<>]+@[^\s@<>]+|[^<>\r\n]*<[^\s@<>]+@[^\s@<>]+>)$/;
-const NAMED_SUBNETS = ["loopback", "linklocal", "uniquelocal"];
+
+const subnetSchema = z.union([
+  z.enum(["loopback", "linklocal", "uniquelocal"]),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
 
 const isSubnetList = (text) =>
   text
-    .split(/\s*,\s*/)
-    .every(
-      (subnet) => NAMED_SUBNETS.includes(subnet) || isIP(subnet.split("/")[0]),
-    );
+    .split(",")
+    .every((subnet) => subnetSchema.safeParse(subnet.trim()).success);
 
 const isWholeNumber = (text) => /^\d+$/.test(text);
 

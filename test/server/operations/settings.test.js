@@ -33,6 +33,7 @@ for (const [name, value] of [
   ["MAIL_FROM", "LabPalam"],
   ["SMS_GATEWAY_URL", "https://sms.example.com/send?key=hunter2&to={to}"],
   ["TRUST_PROXY", "true"],
+  ["TRUST_PROXY", "10.0.0.0/99"],
 ]) {
   test(`${name}=${value} is refused by name, without quoting the value`, () => {
     assert.throws(
