@@ -1,4 +1,5 @@
 import { createInterface } from "node:readline";
+import { pipeline } from "node:stream/promises";
 import cliProgress from "cli-progress";
 import { getJunctionCount } from "../routing/graph/roadGraph.js";
 import { importRoads } from "../routing/import/roadImport.js";
@@ -32,15 +33,10 @@ async function runImport(extractPath) {
   );
 }
 
-/** Writes one line for each request, so that output and input stay aligned when a request is invalid. */
-async function answerRouteRequests({ database, clock, logger }) {
-  const roadMap = loadRoadMap(getDataDirectory());
-  const routing = createRoutingService({ database, clock, roadMap, logger });
+/** Yields one line for each request, so that output and input stay aligned when a request is invalid. */
+async function* answerRouteRequests(routing, input) {
   let lineNumber = 0;
-  for await (const line of createInterface({
-    input: process.stdin,
-    crlfDelay: Infinity,
-  })) {
+  for await (const line of createInterface({ input, crlfDelay: Infinity })) {
     lineNumber++;
     if (line.trim() === "") continue;
     const { request, error } = parseRouteRequest(line);
@@ -48,8 +44,14 @@ async function answerRouteRequests({ database, clock, logger }) {
       console.error(`Line ${lineNumber}: ${error}`);
       process.exitCode = 1;
     }
-    console.log(JSON.stringify(error ? { error } : routing.findRoute(request)));
+    yield `${JSON.stringify(error ? { error } : routing.findRoute(request))}\n`;
   }
+}
+
+function runRoute({ database, clock, logger }) {
+  const roadMap = loadRoadMap(getDataDirectory());
+  const routing = createRoutingService({ database, clock, roadMap, logger });
+  return pipeline(answerRouteRequests(routing, process.stdin), process.stdout);
 }
 
 export function registerRoadsCommands(program) {
@@ -66,5 +68,5 @@ export function registerRoadsCommands(program) {
     .description(
       'answer each JSON line of stdin: {"from":{lat,lng},"to":{lat,lng},"at"?,"vehicle"?}',
     )
-    .action(() => runWithServices(answerRouteRequests));
+    .action(() => runWithServices(runRoute));
 }

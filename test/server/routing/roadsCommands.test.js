@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
-import { spawnSync } from "node:child_process";
+import { spawn, spawnSync } from "node:child_process";
 import path from "node:path";
+import { text } from "node:stream/consumers";
 import { test } from "node:test";
 import { writeExtract } from "../../../bench/routing/pbfWriter.js";
 import { toOsmElements } from "../../../dev/roads/drawnRoads.js";
@@ -92,6 +93,19 @@ test("roads route reports a bad line and answers the lines around it", (context)
     stderr: `Line 3: ${error}\n`,
     replies: [route, { error }, route],
   });
+});
+
+test("roads route reports a closed stdout without a stack trace", async (context) => {
+  const { directory, dataDirectory } = createSandbox(context);
+  const child = spawn(process.execPath, [ADMIN_PATH, "roads", "route"], {
+    cwd: directory,
+    env: { DATA_DIR: dataDirectory },
+  });
+
+  child.stdout.destroy();
+  child.stdin.end(formatRequest());
+
+  assert.equal(await text(child.stderr), "error: write EPIPE\n");
 });
 
 test("a request's ISO time is read with its offset", () => {
