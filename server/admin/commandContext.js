@@ -34,7 +34,9 @@ export const runWithServices = async (action) => {
 export const getNetworkByName = (networks, name) => {
   const network = networks.findNetworkByName(name.trim());
   if (network) return network;
-  const knownNames = networks.listNetworks().map((known) => `"${known.name}"`);
+  const knownNames = networks
+    .listNetworks()
+    .map((knownNetwork) => `"${knownNetwork.name}"`);
   const hint =
     knownNames.length > 0
       ? `The networks are ${knownNames.join(", ")}.`

@@ -9,7 +9,9 @@ import { formatTable } from "./formatting.js";
 const getHospitalByName = (networks, network, name) => {
   const hospital = networks
     .listHospitals(network.id)
-    .find((known) => known.name.toLowerCase() === name.trim().toLowerCase());
+    .find(
+      (candidate) => candidate.name.toLowerCase() === name.trim().toLowerCase(),
+    );
   if (!hospital)
     throw new Error(`"${network.name}" has no hospital named "${name}".`);
   return hospital;

@@ -7,7 +7,7 @@ import { createApiRouter } from "./apiRouter.js";
 import { createErrorLogger, sendJsonError } from "./errorHandler.js";
 import { createRequestLogger } from "./requestLogger.js";
 
-/** Riders pay for each header 4,320 times a shift, so the headers for browsers are the portal's alone. */
+/** Each header adds mobile data to every ping, so only the portal sets the browser security headers. */
 const setDefaultHeaders = (_request, response, next) => {
   response.setHeader("Cache-Control", "no-store");
   response.setHeader("X-Content-Type-Options", "nosniff");

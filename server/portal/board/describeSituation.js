@@ -48,7 +48,7 @@ const getDetail = (order, now) => {
   });
 };
 
-/** The most pressing fact about a board row, as `{headline, detail, tone}`. */
+/** The most severe condition of a board row, as `{headline, detail, tone}`. */
 export const describeSituation = (order, now) => ({
   ...getHeadline(order, now),
   detail: getDetail(order, now),

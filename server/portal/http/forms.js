@@ -1,5 +1,6 @@
 import { LIMITS } from "@labpalam/rules";
 import express from "express";
+import { GUARD_LIMITS } from "../../guardLimits.js";
 import { describeError } from "../../http/errorHandler.js";
 import { t } from "../translator.js";
 
@@ -17,7 +18,10 @@ const omitBlankAndRepeatedFields = (request, _response, next) => {
 
 /** Makes `request.body` a flat object of non-empty strings. */
 export const parseForm = [
-  express.urlencoded({ limit: "256kb", parameterLimit: MAX_FIELD_COUNT }),
+  express.urlencoded({
+    limit: GUARD_LIMITS.maxBodyBytes,
+    parameterLimit: MAX_FIELD_COUNT,
+  }),
   omitBlankAndRepeatedFields,
 ];
 

@@ -1,7 +1,7 @@
 const IN_GROUP =
   "vehicle = :vehicle AND timeBand = :timeBand AND approximate = :approximate";
 
-export function createCompletedLegQueries(database) {
+export function prepareCompletedLegQueries(database) {
   return {
     insertLeg: database.prepare(`
       INSERT INTO completedLegs (vehicle, timeBand, approximate, baselineSeconds, actualSeconds, finishedAt)

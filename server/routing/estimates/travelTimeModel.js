@@ -1,5 +1,5 @@
 import { getBaselineSeconds, getTimeBand } from "./baseline.js";
-import { createCompletedLegQueries } from "./completedLegQueries.js";
+import { prepareCompletedLegQueries } from "./completedLegQueries.js";
 
 const MIN_LEG_COUNT = 15;
 const RETAINED_LEG_COUNT = 200;
@@ -31,7 +31,7 @@ function getGroup(vehicle, timeBand, leg) {
  * recent legs of the same group (vehicle, time band, and road or approximate).
  */
 export function createTravelTimeModel(database) {
-  const queries = createCompletedLegQueries(database);
+  const queries = prepareCompletedLegQueries(database);
   const correctionsByGroup = new Map();
 
   function getCorrection(group) {

@@ -1,4 +1,4 @@
-// Equally good runs resolve in this order, so at a shared counter the most pressing bag goes first.
+// Breaks ties between runs of equal cost: urgent jobs first, then the earliest deadline.
 function compareJobs(first, second) {
   return (
     Number(second.isUrgent) - Number(first.isUrgent) ||

@@ -26,7 +26,7 @@ export function startRun(problem, stops) {
 
 /**
  * Returns `run` extended by `stop`, or null when that would put it ahead of an urgent stop. A stop at
- * the rider's current site is exempt: nobody should leave a bag on the counter and come back for it.
+ * the rider's current site is exempt, because deferring it would add a second visit to that site.
  */
 export function appendStop(problem, run, stop) {
   const transition = problem.transitions[run.locationIndex][stop.locationIndex];

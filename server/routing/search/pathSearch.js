@@ -86,7 +86,7 @@ export function createPathSearch({ graph, profileTables }) {
       relaxArc(link.arc, link.seconds, getLowerBound);
     while (queue.length > 0 && queue.peekValue() < bestSeconds) {
       const junction = queue.pop();
-      // No such junction leads to the end, and expanding them would flood the whole map.
+      // No such junction leads to the end, and expanding them would visit the whole graph.
       if (isEndInFragment && isReachableFromMain[junction]) continue;
       const seconds = junctionSeconds[junction];
       for (const link of arrivals) {
