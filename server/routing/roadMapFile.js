@@ -1,6 +1,5 @@
 import {
   existsSync,
-  mkdirSync,
   readFileSync,
   renameSync,
   rmSync,
@@ -17,7 +16,6 @@ export function getRoadMapPath(dataDirectory) {
 export function saveRoadMap(dataDirectory, roadMap) {
   const filePath = getRoadMapPath(dataDirectory);
   const temporaryPath = `${filePath}.${process.pid}.tmp`;
-  mkdirSync(dataDirectory, { recursive: true, mode: 0o700 });
   try {
     writeFileSync(temporaryPath, encodeRoadMap(roadMap), { flush: true });
     renameSync(temporaryPath, filePath);
