@@ -60,6 +60,18 @@ export function storeOrder(order) {
   });
 }
 
+/** Returns the order's latest row in a cached list. A row has no custody, activity or receipt. */
+export function findListedOrder(orderId) {
+  const openOrders = queryClient.getQueryData(ORDER_KEYS.open) ?? [];
+  const historyRows = queryClient
+    .getQueriesData({ queryKey: ORDER_KEYS.history })
+    .flatMap(([, history]) => history?.pages ?? [])
+    .flatMap((page) => page.items);
+  return [...openOrders, ...historyRows]
+    .filter(({ id }) => id === orderId)
+    .reduce(selectLatestRevision, undefined);
+}
+
 /** Fetches an order, keeping a later revision that arrived while the request was in flight. */
 export async function fetchOrder(orderId) {
   const order = await getOrder(orderId);

@@ -3,6 +3,7 @@ import { test } from "node:test";
 import {
   fetchOpenOrders,
   fetchOrder,
+  findListedOrder,
   ORDER_KEYS,
   storeOrder,
 } from "../../src/services/orderCache.js";
@@ -142,4 +143,13 @@ test("signing out removes every cached order and position", async (t) => {
 
   assert.deepEqual(queryClient.getQueryCache().getAll(), []);
   assert.deepEqual(usePositionStore.getState(), {});
+});
+
+test("findListedOrder returns the latest revision among the cached lists", async (t) => {
+  const { order } = await startWithAssignedOrder(t);
+  queryClient.setQueryData(ORDER_KEYS.history, {
+    pages: [{ items: [createNextRevision(order, { status: "picked_up" })] }],
+  });
+
+  assert.equal(findListedOrder(order.id).status, "picked_up");
 });

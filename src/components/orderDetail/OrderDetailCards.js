@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { isAwaitingPickup } from "../../utils/orderProgress.js";
 import AppText from "../common/AppText.js";
 import Card from "../common/Card.js";
+import QueryBoundary from "../common/QueryBoundary.js";
 import Section from "../common/Section.js";
 import RepeatOrderButton from "../orders/RepeatOrderButton.js";
 import SampleLineList from "../orders/SampleLineList.js";
@@ -16,8 +17,11 @@ import RiderCard from "./RiderCard.js";
 import StatusCard from "./StatusCard.js";
 import TripSection from "./TripSection.js";
 
-/** The QR code is near the top until the rider has scanned it, and last afterwards. */
-const OrderDetailCards = ({ order }) => {
+/**
+ * The QR code is near the top until the rider has scanned it, and last afterwards. `order` has no
+ * custody log until `orderQuery` has data.
+ */
+const OrderDetailCards = ({ order, orderQuery }) => {
   const { t } = useTranslation("orders");
 
   return (
@@ -34,7 +38,9 @@ const OrderDetailCards = ({ order }) => {
           <SampleLineList lines={order.lines} />
         </Card>
       </Section>
-      <CustodySection order={order} />
+      <QueryBoundary query={orderQuery}>
+        {() => <CustodySection order={order} />}
+      </QueryBoundary>
       {!isAwaitingPickup(order) && <BatchCard order={order} />}
       {isLiveStatus(order.status) && (
         <RepeatOrderButton order={order} variant="outlined" />

@@ -5,12 +5,15 @@ import ScreenFrame from "../../components/common/ScreenFrame.js";
 import OrderDetailCards from "../../components/orderDetail/OrderDetailCards.js";
 import RepeatOrderButton from "../../components/orders/RepeatOrderButton.js";
 import { useOrder } from "../../hooks/orders/useOrder.js";
+import { findListedOrder } from "../../services/orderCache.js";
 
 const OrderDetailScreen = ({ route }) => {
   const { t } = useTranslation("orders");
   const { orderId } = route.params;
   const orderQuery = useOrder(orderId);
-  const order = orderQuery.data;
+  const { error, refetch } = orderQuery;
+  // A list's row shows the status and the QR code at once, and with no signal.
+  const order = orderQuery.data ?? findListedOrder(orderId);
 
   return (
     <ScreenFrame
@@ -23,10 +26,10 @@ const OrderDetailScreen = ({ route }) => {
           <RepeatOrderButton order={order} variant="outlined" />
         )
       }
-      onRefresh={orderQuery.refetch}
+      onRefresh={refetch}
     >
-      <QueryBoundary query={orderQuery}>
-        {() => <OrderDetailCards order={order} />}
+      <QueryBoundary query={{ data: order, error, refetch }}>
+        {() => <OrderDetailCards order={order} orderQuery={orderQuery} />}
       </QueryBoundary>
     </ScreenFrame>
   );
