@@ -29,6 +29,7 @@ const GRANTED_PERMISSIONS = {
  * @param {"en" | "si" | "ta"} [options.language]
  * @param {"light" | "dark"} [options.colorScheme]
  * @param {{width: number, height: number}} [options.viewport]
+ * @param {boolean} [options.fakeClock] Pass false to keep real timers and animation frames.
  */
 export async function launchPhone({ position, controls, ...pageOptions }) {
   const webApp = await serveWebApp();

@@ -30,6 +30,7 @@ export async function openAppPage(browser, appUrl, options) {
     language = "en",
     colorScheme = "light",
     viewport = { width: 390, height: 844 },
+    fakeClock = true,
   } = options;
   const context = await browser.newContext({
     viewport,
@@ -41,7 +42,7 @@ export async function openAppPage(browser, appUrl, options) {
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   context.setDefaultNavigationTimeout(NAVIGATION_TIMEOUT_MS);
-  await context.clock.install({ time: server.clock.now() });
+  if (fakeClock) await context.clock.install({ time: server.clock.now() });
   // Metro's sockets are left unconnected, so that saving a file cannot reload a page under test.
   if (process.env.APP_URL)
     await context.routeWebSocket(/\/(hot|message)\b/, () => {});
