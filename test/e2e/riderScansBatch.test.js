@@ -12,7 +12,10 @@ import {
 import { openScanner } from "../support/browser/riderActions.js";
 import { advanceClocks } from "../support/phone.js";
 import { HOSPITAL_POINT, moveNorth } from "../support/testData.js";
-import { createPickedUpOrder } from "../support/testOrders.js";
+import {
+  createAssignedOrder,
+  createPickedUpOrder,
+} from "../support/testOrders.js";
 
 const WRONG_CODE = "000000000000";
 
@@ -173,4 +176,18 @@ test("a cancellation closes the pickup scanner", async (t) => {
 
   await waitForText(page, "Cancelled by the center");
   await phone.waitForState((state) => !state.cameraActive);
+});
+
+test("a scanner whose job ended behind another screen closes when it is uncovered", async (t) => {
+  const scenario = await startScanner(t, "pickup");
+  const { center, order, page } = scenario;
+  const otherOrder = await createAssignedOrder(scenario);
+  await center.post(`/orders/${otherOrder.id}/cancel`);
+  await pressButton(page.getByRole("status"), /cancelled/i);
+  await center.post(`/orders/${order.id}/cancel`);
+  await pressButton(page.getByRole("status"), "Dismiss");
+
+  await pressButton(page, "Back");
+
+  await page.getByRole("heading", { name: `Order #${order.number}` }).waitFor();
 });

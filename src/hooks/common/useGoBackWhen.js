@@ -1,11 +1,12 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 
-/** Closes the screen once `isFinished` is true, unless the user has already left it. */
+/** Closes the screen once `isFinished` is true and no other screen covers it. */
 export function useGoBackWhen(isFinished) {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
 
   useEffect(() => {
-    if (isFinished && navigation.isFocused()) navigation.goBack();
-  }, [isFinished, navigation]);
+    if (isFinished && isFocused) navigation.goBack();
+  }, [isFinished, isFocused, navigation]);
 }
