@@ -32,7 +32,7 @@ export function useOrderForm({ initialDraft, onInvalid }) {
           if (navigation.isFocused()) saveDraft(values);
         },
       }),
-    [form],
+    [form, navigation],
   );
 
   const sendOrder = async (values) => {
