@@ -41,6 +41,9 @@ const PagedList = ({ query, renderItem, empty, header }) => {
           onEndReached={loadNextPage}
           onEndReachedThreshold={2}
           windowSize={7}
+          // The default of 10 cards in each render delays the first paint and stalls scrolling.
+          initialNumToRender={5}
+          maxToRenderPerBatch={3}
           refreshControl={<PullToRefresh onRefresh={query.refetch} />}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
