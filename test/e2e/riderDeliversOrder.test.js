@@ -2,7 +2,12 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { MINUTE_MS } from "@labpalam/rules";
 import { openRiderApp, startWithJob } from "../support/browser/openRiderApp.js";
-import { pressButton, waitForText } from "../support/browser/pageActions.js";
+import {
+  getVisibleText,
+  pressButton,
+  waitForNoText,
+  waitForText,
+} from "../support/browser/pageActions.js";
 import { openScanner, scanBag } from "../support/browser/riderActions.js";
 import { openPhone } from "../support/phone.js";
 import { createAssignedOrder } from "../support/testOrders.js";
@@ -105,4 +110,17 @@ test("acceptance check 8: a pickup scanned offline syncs with its original time"
 
   await waitForTimelineStep(centerPage, "Picked up: Today, 10:05");
   assert.equal((await center.getOrder(order)).pickedUpAt, scannedAt);
+});
+
+test("a scrolled job shows its pickup confirmation after the scan", async (t) => {
+  const { order, phone, page } = await startWithJob(t);
+  await pressButton(page, "Open next stop");
+  await getVisibleText(page, "Mark as failed").scrollIntoViewIfNeeded();
+
+  await pressButton(page, "Scan at pickup");
+  await phone.showCode(order.batch.code);
+  await waitForNoText(page, "Type the code");
+
+  const { y } = await getVisibleText(page, /Bag picked up at/).boundingBox();
+  assert.ok(y > 0, `The confirmation is above the viewport, at y = ${y}`);
 });
