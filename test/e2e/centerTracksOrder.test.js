@@ -42,6 +42,17 @@ test("a Home card follows its order until the delivery", async (t) => {
   await app.getText("No active pickups").waitFor();
 });
 
+test("Home lists live orders by priority, then newest first", async (t) => {
+  const scenario = await startScenario(t);
+  for (const priority of ["urgent", "routine", "priority", "routine"])
+    await scenario.center.createOrder({ priority });
+
+  const app = await openCenterHome(t, scenario);
+
+  await app.getText("Active pickups (4)").waitFor();
+  assert.deepEqual(await app.listOrderNumbers(), [1001, 1003, 1004, 1002]);
+});
+
 test("Home says when no rider has accepted for 10 minutes", async (t) => {
   const scenario = await startScenario(t);
   const order = await scenario.center.createOrder();
@@ -99,6 +110,17 @@ test("after 121 s with no ping the marker turns grey and shows when it was last 
 
   await app.page.locator('[data-marker="staleRider"]').waitFor();
   await app.getText("Last seen 10:00").waitFor();
+});
+
+test("a Home card shows when a silent rider was last seen", async (t) => {
+  const scenario = await startScenario(t);
+  const order = await createAssignedOrder(scenario);
+  const app = await openCenterHome(t, scenario);
+  await app.getOrderCard(order).filter({ hasNotText: "Last seen" }).waitFor();
+
+  await advanceClocks(scenario.server, [app], 121 * SECOND_MS);
+
+  await app.getOrderCard(order).getByText("Last seen 10:00").waitFor();
 });
 
 test("an approximate route is dashed and labelled", async (t) => {

@@ -4,6 +4,7 @@ import IconRow from "../common/IconRow.js";
 import Notice from "../common/Notice.js";
 import ArrivalEstimate from "../orders/ArrivalEstimate.js";
 import DelayNotice from "../orders/DelayNotice.js";
+import LastSeenPill from "../orders/LastSeenPill.js";
 import OrderCard from "../orders/OrderCard.js";
 
 const OpenOrderCard = ({ order }) => {
@@ -24,6 +25,7 @@ const OpenOrderCard = ({ order }) => {
         <IconRow icon="search-outline">{t("progress.requested")}</IconRow>
       )}
       <ArrivalEstimate order={order} />
+      <LastSeenPill order={order} />
     </OrderCard>
   );
 };

@@ -1,3 +1,4 @@
+import { PRIORITIES } from "@labpalam/rules";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 import { SPACING } from "../../constant/theme.js";
@@ -11,12 +12,19 @@ import UsualOrders from "./UsualOrders.js";
 
 const renderOrder = ({ item }) => <OpenOrderCard order={item} />;
 
+/** Highest priority first, then newest first. */
+const compareOrders = (first, second) =>
+  PRIORITIES.indexOf(second.priority) - PRIORITIES.indexOf(first.priority) ||
+  second.number - first.number;
+
 /** Unaccounted bags are pinned above the live orders. */
 const OpenOrderList = ({ orders, recentOrders, onRefresh }) => {
   const { t } = useTranslation("orders");
   const today = useToday();
   const unaccountedOrders = orders.filter((order) => order.unaccounted);
-  const liveOrders = orders.filter((order) => !order.unaccounted);
+  const liveOrders = orders
+    .filter((order) => !order.unaccounted)
+    .sort(compareOrders);
 
   const header = (
     <View style={styles.header}>

@@ -1,16 +1,15 @@
 import { decode } from "@googlemaps/polyline-codec";
-import { isFixStale, isTrackedStatus } from "@labpalam/rules";
+import { isTrackedStatus } from "@labpalam/rules";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constant/theme.js";
-import { useClockSelector } from "../../hooks/common/useClockSelector.js";
 import { useLiveOrder } from "../../hooks/orders/useLiveOrder.js";
-import { formatTime } from "../../utils/formatDate.js";
+import { useStaleFixTime } from "../../hooks/orders/useStaleFixTime.js";
 import { createSiteMarker } from "../../utils/siteMarker.js";
 import AppText from "../common/AppText.js";
 import MapPanel from "../common/MapPanel.js";
-import Pill from "../common/Pill.js";
+import LastSeenPill from "./LastSeenPill.js";
 
 const decodePoints = (polyline) =>
   decode(polyline).map(([lat, lng]) => ({ lat, lng }));
@@ -20,16 +19,13 @@ const OrderMap = ({ order }) => {
   const { status, center, hospital, rider, routePolyline, routeApproximate } =
     useLiveOrder(order);
   const isTracked = isTrackedStatus(status);
-  const fixAt = isTracked ? rider.lastFixAt : null;
-  const isStale = useClockSelector(
-    (now) => fixAt !== null && isFixStale(fixAt, now),
-  );
+  const isStale = useStaleFixTime(order) !== null;
 
   const markers = [
     createSiteMarker("center", center),
     createSiteMarker("hospital", hospital),
   ];
-  if (fixAt) {
+  if (isTracked && rider.lastFixAt) {
     markers.push({
       id: "rider",
       kind: "rider",
@@ -59,12 +55,7 @@ const OrderMap = ({ order }) => {
       />
       {(route || isStale) && (
         <View style={styles.legend}>
-          {isStale && (
-            <Pill
-              icon="cloud-offline-outline"
-              label={t("map.lastSeen", { time: formatTime(fixAt) })}
-            />
-          )}
+          <LastSeenPill order={order} />
           {route && (
             <AppText variant="caption" muted style={styles.credit}>
               {route.dashed ? t("map.approximateRoute") : t("map.routeCredit")}
