@@ -18,6 +18,8 @@ export function useLeafletMap() {
       zoomControl: false,
       attributionControl: false,
       keyboard: false,
+      // Leaflet's own resize handler would measure a covered screen as 0 by 0.
+      trackResize: false,
     });
     const observer = new ResizeObserver(() => {
       if (container.clientHeight === 0) return;

@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
     padding: SPACING.huge,
   },
   spaced: { marginTop: SPACING.small },
-  action: { minWidth: 160 },
+  action: { minWidth: 160, paddingHorizontal: SPACING.large },
 });
 
 export default EmptyState;

@@ -18,7 +18,7 @@ const OptionList = ({ label, options, value, onChange }) => (
 );
 
 const styles = StyleSheet.create({
-  list: { gap: SPACING.tiny },
+  list: { gap: SPACING.medium },
 });
 
 export default OptionList;

@@ -15,8 +15,8 @@ const ValueRow = ({ label, value, tone }) => (
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: SPACING.large },
-  label: { maxWidth: "50%" },
-  value: { flex: 1, textAlign: "right" },
+  label: { flexShrink: 1 },
+  value: { flexGrow: 1, textAlign: "right" },
 });
 
 export default ValueRow;

@@ -19,7 +19,9 @@ const HandoverButton = ({ order }) => {
   }
 
   return (
-    <FieldFrame hint={t("rider.handoverHint")}>
+    <FieldFrame
+      hint={order.status === "assigned" ? t("rider.handoverHint") : undefined}
+    >
       <RequestButton
         variant="outlined"
         label={t("rider.confirmHandover")}

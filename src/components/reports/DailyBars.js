@@ -6,7 +6,7 @@ import { formatShortDate, formatWeekday } from "../../utils/formatDate.js";
 import AppText from "../common/AppText.js";
 
 const DAYS_PER_WEEK = 7;
-const CHART_HEIGHT = 132;
+const CHART_HEIGHT = 120;
 const SECTION_COUNT = 4;
 const Y_AXIS_WIDTH = 32;
 const MAX_BAR_WIDTH = 56;

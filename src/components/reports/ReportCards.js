@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import Card from "../common/Card.js";
-import EmptyState from "../common/EmptyState.js";
+import Notice from "../common/Notice.js";
 import Section from "../common/Section.js";
 import ValueRow from "../common/ValueRow.js";
 import DailyChart from "./DailyChart.js";
@@ -12,8 +12,15 @@ const ReportCards = ({ report }) => {
 
   return (
     <>
+      {report.delivered === 0 && (
+        <Notice
+          icon="bar-chart-outline"
+          title={t("empty.title")}
+          message={t("empty.message")}
+        />
+      )}
       <ReportTiles report={report} />
-      {report.delivered > 0 ? (
+      {report.delivered > 0 && (
         <>
           <DailyChart
             title={t("charts.deliveries")}
@@ -28,14 +35,6 @@ const ReportCards = ({ report }) => {
             tone="purple"
           />
         </>
-      ) : (
-        <Card>
-          <EmptyState
-            icon="bar-chart-outline"
-            title={t("empty.title")}
-            message={t("empty.message")}
-          />
-        </Card>
       )}
       {report.total > 0 && (
         <Section title={t("lab.title")}>

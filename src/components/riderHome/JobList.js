@@ -1,6 +1,7 @@
 import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 import { Divider } from "react-native-paper";
+import { useTrackingStore } from "../../stores/trackingStore.js";
 import { listRunStops } from "../../utils/runStops.js";
 import Card from "../common/Card.js";
 import EmptyState from "../common/EmptyState.js";
@@ -12,6 +13,7 @@ import UnaccountedBagCard from "./UnaccountedBagCard.js";
 /** Unaccounted bags first, then the stops of the run in order. */
 const JobList = ({ jobs, rider, hasOffer }) => {
   const { t } = useTranslation("rider");
+  const areAlertsBlocked = useTrackingStore((state) => state.areAlertsBlocked);
   const unaccountedJobs = jobs.filter((job) => job.unaccounted);
   const [nextStop, ...laterStops] = listRunStops(jobs);
 
@@ -21,7 +23,7 @@ const JobList = ({ jobs, rider, hasOffer }) => {
       <EmptyState
         icon="notifications-outline"
         title={t("run.waitingTitle")}
-        message={t("run.waitingMessage")}
+        message={areAlertsBlocked ? null : t("run.waitingMessage")}
       />
     ) : (
       <EmptyState

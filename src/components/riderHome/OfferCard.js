@@ -33,6 +33,7 @@ const OfferCard = ({ offer }) => {
         tone="grey"
         label={t("orders:sampleCount", { count: offer.sampleCount })}
         value={formatSampleSummary(offer.lines)}
+        valueLineLimit={3}
       />
     </Card>
   );
