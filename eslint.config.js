@@ -36,6 +36,7 @@ export default defineConfig([
         { ignoreRestSiblings: true, argsIgnorePattern: "^_" },
       ],
       "prefer-const": "error",
+      "no-use-before-define": ["error", { variables: false }],
       "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-restricted-paths": [
         "error",

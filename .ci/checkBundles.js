@@ -24,13 +24,10 @@ const getFileSize = (fileName) =>
 const formatSize = (byteCount) =>
   `${Math.round(byteCount / 1000)} kB`.padStart(9);
 
-function getPackageName(source) {
-  return (
-    source.match(/.*node_modules\/((?:@[^/]+\/)?[^/]+)/)?.[1] ?? "(the app)"
-  );
-}
+const getPackageName = (source) =>
+  source.match(/.*node_modules\/((?:@[^/]+\/)?[^/]+)/)?.[1] ?? "(the app)";
 
-function sumSourceSizesByPackage({ sources, sourcesContent }) {
+const sumSourceSizesByPackage = ({ sources, sourcesContent }) => {
   const sizes = new Map();
   sources.forEach((source, index) => {
     const name = getPackageName(source);
@@ -40,9 +37,9 @@ function sumSourceSizesByPackage({ sources, sourcesContent }) {
     );
   });
   return sizes;
-}
+};
 
-function printContents(platform, { bundle, assets }, packageSizes) {
+const printContents = (platform, { bundle, assets }, packageSizes) => {
   const assetBytes = assets.reduce(
     (total, asset) => total + getFileSize(asset.path),
     0,
@@ -57,7 +54,7 @@ function printContents(platform, { bundle, assets }, packageSizes) {
   for (const [name, size] of largestPackages.slice(0, LISTED_PACKAGE_COUNT)) {
     console.log(`${formatSize(size)}  ${name}`);
   }
-}
+};
 
 runExpo([
   "export",

@@ -4,7 +4,7 @@ import { chromium } from "playwright-core";
 
 const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
-function findChromium() {
+const findChromium = () => {
   const executablePath = process.env.PATH.split(path.delimiter)
     .flatMap((directory) =>
       EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
@@ -16,12 +16,11 @@ function findChromium() {
     );
   }
   return executablePath;
-}
+};
 
 /** Launches the Chromium on PATH, headless, with extra command-line `args`. */
-export function launchChromium(args = []) {
-  return chromium.launch({
+export const launchChromium = (args = []) =>
+  chromium.launch({
     executablePath: findChromium(),
     args: ["--disable-background-networking", ...args],
   });
-}

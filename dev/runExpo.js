@@ -9,10 +9,10 @@ export const EXPO_ENVIRONMENT = {
 };
 
 /** Runs `expo` in the project's root until it exits, and throws if it fails. */
-export function runExpo(args) {
+export const runExpo = (args) => {
   execFileSync("npx", ["expo", ...args], {
     cwd: fileURLToPath(new URL("..", import.meta.url)),
     env: { ...process.env, ...EXPO_ENVIRONMENT },
     stdio: "inherit",
   });
-}
+};

@@ -6,14 +6,14 @@ import { startDevServer } from "./server/startDevServer.js";
 import { buildBundle, startMetro } from "./startMetro.js";
 import { readStartOptions, USAGE } from "./startOptions.js";
 
-function exitWithUsage(error) {
+const exitWithUsage = (error) => {
   console.error(`${error.message}\n${USAGE}`);
   process.exit(1);
-}
+};
 
-function printSignInCode({ to, code }) {
+const printSignInCode = ({ to, code }) => {
   if (code) console.log(`Sign-in code for ${to}: ${code}`);
-}
+};
 
 const formatLogins = (logins) =>
   logins

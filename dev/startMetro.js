@@ -7,8 +7,8 @@ const EXPO_CLI_PATH = createRequire(import.meta.url).resolve("expo/bin/cli");
 const POLL_INTERVAL_MS = 250;
 
 /** Serves the browser build on loopback, pointed at `serverUrl`. Returns the child process. */
-export function startMetro(port, serverUrl) {
-  return spawn(
+export const startMetro = (port, serverUrl) =>
+  spawn(
     process.execPath,
     [
       EXPO_CLI_PATH,
@@ -30,20 +30,19 @@ export function startMetro(port, serverUrl) {
       stdio: ["ignore", "inherit", "inherit"],
     },
   );
-}
 
-async function waitForPage(url) {
+const waitForPage = async (url) => {
   for (;;) {
     const response = await fetch(url).catch(() => null);
     if (response?.ok) return response.text();
     await setTimeout(POLL_INTERVAL_MS);
   }
-}
+};
 
 /** Metro builds on the first request, and a browser would show a blank page meanwhile. */
-export async function buildBundle(appUrl) {
+export const buildBundle = async (appUrl) => {
   const [, bundlePath] = (await waitForPage(appUrl)).match(
     /<script src="(.+?)"/,
   );
   await fetch(new URL(bundlePath, appUrl), { method: "HEAD" });
-}
+};

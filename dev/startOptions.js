@@ -7,7 +7,7 @@ export const USAGE =
 const MAX_PORT = 65535;
 
 /** Connecting finds a listener on either loopback address, which binding one address would miss. */
-async function isPortInUse(port) {
+const isPortInUse = async (port) => {
   const socket = net.connect(port, "localhost");
   try {
     await once(socket, "connect");
@@ -17,10 +17,10 @@ async function isPortInUse(port) {
   } finally {
     socket.destroy();
   }
-}
+};
 
 /** Resolves to the port that the option `optionName` gives, or rejects if it is invalid or in use. */
-async function readFreePort(values, optionName) {
+const readFreePort = async (values, optionName) => {
   const port = Number(values[optionName]);
   if (!Number.isInteger(port) || port < 1 || port > MAX_PORT)
     throw new Error(
@@ -31,10 +31,10 @@ async function readFreePort(values, optionName) {
       `Port ${port} is in use. Stop the program that holds it, or choose another with --${optionName}.`,
     );
   return port;
-}
+};
 
 /** Resolves to `{port, appPort, extractPath}` for the command-line arguments `args`. */
-export async function readStartOptions(args) {
+export const readStartOptions = async (args) => {
   const { values, positionals } = parseArgs({
     args,
     allowPositionals: true,
@@ -47,4 +47,4 @@ export async function readStartOptions(args) {
   const appPort = await readFreePort(values, "app-port");
   if (port === appPort) throw new Error("--port and --app-port must differ.");
   return { port, appPort, extractPath: positionals[0] };
-}
+};

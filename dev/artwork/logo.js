@@ -1,11 +1,11 @@
 const RAIL_POST_POSITIONS = [0.2, 0.4, 0.6, 0.8];
 
 /** `position` runs from 0 to 1 along the rail's quadratic curve. */
-function drawRailPost(position) {
+const drawRailPost = (position) => {
   const x = 7 + 86 * position;
   const y = 23 - 44 * position * (1 - position);
   return `M${x} ${y}v13`;
-}
+};
 
 // A sample tube under the arch of a bridge, in a 100 by 100 box.
 const MARK = `
@@ -27,10 +27,10 @@ const BACKGROUND = `
   <rect width="100" height="100" fill="url(#blue)"/>`;
 
 /** Returns the logo as SVG. `scale` is the fraction of the image's width that the mark takes. */
-export function drawLogo({ scale = 1, opaque = false } = {}) {
+export const drawLogo = ({ scale = 1, opaque = false } = {}) => {
   const offset = 50 * (1 - scale);
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100">
     ${opaque ? BACKGROUND : ""}
     <g transform="translate(${offset} ${offset}) scale(${scale})">${MARK}</g>
   </svg>`;
-}
+};

@@ -11,14 +11,16 @@ const MOTORBIKE = `
 const TEARDROP = "M22 42C17 35 7 28 7 17.5a15 15 0 0 1 30 0C37 28 27 35 22 42Z";
 const DISC = "M5 22a17 17 0 0 1 34 0a17 17 0 0 1-34 0Z";
 
-function drawMarker(outline, color, symbol) {
-  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${MARKER_SIZE} ${MARKER_SIZE}"
+const drawMarker = (
+  outline,
+  color,
+  symbol,
+) => `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${MARKER_SIZE} ${MARKER_SIZE}"
     stroke-linecap="round" stroke-linejoin="round">
     <path d="${outline}" stroke="#000" stroke-opacity=".16" stroke-width="4"/>
     <path d="${outline}" fill="${color}" stroke="#fff" stroke-width="2"/>
     <g fill="none" stroke="#fff" stroke-width="1.8">${symbol}</g>
   </svg>`;
-}
 
 /** SVG for each name that `describeMarker` returns. */
 export const MARKER_DRAWINGS = {

@@ -3,10 +3,10 @@ import { useStore } from "zustand";
 const JumpButton = ({ phone, label, destination: { name, lat, lng } }) => {
   const position = useStore(phone.store, (state) => state.position);
 
-  function movePhone() {
+  const movePhone = () => {
     phone.setControls({ position: { lat, lng } });
     phone.emitFix();
-  }
+  };
 
   return (
     <button

@@ -1,7 +1,7 @@
 import { fetchDevJson } from "./devClient.js";
 
 /** The scripted realtime emitter: delivers the signed-in role's script as if the socket had. */
-export async function playEventScript(phone) {
+export const playEventScript = async (phone) => {
   const { token, account } = phone.sessionStore.getState();
   const scriptName = account.center ? `center/${account.center.id}` : "rider";
   const script = await fetchDevJson(`/event-scripts/${scriptName}`);
@@ -10,4 +10,4 @@ export async function playEventScript(phone) {
     phone.emitRealtimeEvent(event);
     await new Promise((resolve) => setTimeout(resolve, durationMs));
   }
-}
+};

@@ -7,8 +7,8 @@ const getCrossProduct = (first, second) =>
 // The margin excludes segments that only share an end.
 const isInterior = (fraction) => fraction > 1e-6 && fraction < 1 - 1e-6;
 
-function listSegments({ positions }) {
-  return positions.slice(1).map((end, index) => {
+const listSegments = ({ positions }) =>
+  positions.slice(1).map((end, index) => {
     const start = positions[index];
     return {
       start,
@@ -17,9 +17,8 @@ function listSegments({ positions }) {
       crossings: [],
     };
   });
-}
 
-function recordCrossing(first, second) {
+const recordCrossing = (first, second) => {
   const offset = subtractPositions(second.start, first.start);
   const determinant = getCrossProduct(first.direction, second.direction);
   const firstFraction = getCrossProduct(offset, second.direction) / determinant;
@@ -31,17 +30,17 @@ function recordCrossing(first, second) {
   );
   first.crossings.push({ fraction: firstFraction, position });
   second.crossings.push({ fraction: secondFraction, position });
-}
+};
 
-function listPositionsAfterStart({ crossings, end }) {
+const listPositionsAfterStart = ({ crossings, end }) => {
   const sortedCrossings = crossings.toSorted(
     (first, second) => first.fraction - second.fraction,
   );
   return [...sortedCrossings.map((crossing) => crossing.position), end];
-}
+};
 
 /** Gives every two roads that cross a shared position, so that they meet in the graph. */
-export function insertCrossings(roads) {
+export const insertCrossings = (roads) => {
   const segmentsByRoad = roads.map(listSegments);
   const segments = segmentsByRoad.flat();
   segments.forEach((segment, index) => {
@@ -55,4 +54,4 @@ export function insertCrossings(roads) {
       ...segmentsByRoad[index].flatMap(listPositionsAfterStart),
     ],
   }));
-}
+};

@@ -1,9 +1,9 @@
 import { collectRoadNetwork } from "../../server/routing/import/roadNetwork.js";
 
 /** Converts `[{tags, positions: [[lng, lat]]}]` to OpenStreetMap elements. Equal positions become one node. */
-export function toOsmElements(roads) {
+export const toOsmElements = (roads) => {
   const nodesByPosition = new Map();
-  function getNodeId([lon, lat]) {
+  const getNodeId = ([lon, lat]) => {
     const key = `${lon} ${lat}`;
     if (!nodesByPosition.has(key))
       nodesByPosition.set(key, {
@@ -13,7 +13,7 @@ export function toOsmElements(roads) {
         lon,
       });
     return nodesByPosition.get(key).id;
-  }
+  };
   const ways = roads.map(({ tags, positions }, index) => ({
     type: "way",
     id: index + 1,
@@ -21,10 +21,10 @@ export function toOsmElements(roads) {
     refs: positions.map(getNodeId),
   }));
   return [...nodesByPosition.values(), ...ways];
-}
+};
 
 /** Passes drawn roads through the same import as an extract. */
-export function collectDrawnNetwork(roads) {
+export const collectDrawnNetwork = (roads) => {
   const elements = toOsmElements(roads);
   return collectRoadNetwork((visitElement) => elements.forEach(visitElement));
-}
+};

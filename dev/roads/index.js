@@ -11,7 +11,7 @@ import { LAND, PLAIN_LAND, WATERS } from "./sampleTerrain.js";
 const MAX_DRAWN_ROADS = 20_000;
 
 /** One feature for each road class, slowest first, so that main roads are drawn on top. */
-function listRoadFeatures({ roads, nodeCoordinates }) {
+const listRoadFeatures = ({ roads, nodeCoordinates }) => {
   const sortedRoads = roads.toSorted(
     (first, second) =>
       first.attributes.metersPerSecond - second.attributes.metersPerSecond,
@@ -30,13 +30,13 @@ function listRoadFeatures({ roads, nodeCoordinates }) {
     properties: { kind: "road", roadClass },
     geometry: { type: "MultiLineString", coordinates },
   }));
-}
+};
 
 /**
  * Loads the sample map, or the .osm.pbf file at `extractPath`. `roadMap` is for the server, and
  * `basemap` is a GeoJSON FeatureCollection, in drawing order, for the browser's stand-in map.
  */
-export async function loadDevRoads(extractPath) {
+export const loadDevRoads = async (extractPath) => {
   const network = extractPath
     ? await readRoadNetwork(extractPath)
     : await collectDrawnNetwork(
@@ -50,4 +50,4 @@ export async function loadDevRoads(extractPath) {
       features: [...terrain, ...listRoadFeatures(network)],
     },
   };
-}
+};

@@ -1,7 +1,6 @@
 /** Parses "lat,lng lat,lng …" to GeoJSON positions. Text keeps each drawn shape to a few lines. */
-export function parseLine(text) {
-  return text
+export const parseLine = (text) =>
+  text
     .trim()
     .split(/\s+/)
     .map((pair) => pair.split(",").map(Number).reverse());
-}

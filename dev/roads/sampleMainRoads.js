@@ -62,12 +62,11 @@ const ONE_WAY_ROADS = {
   "Duplication Road": `6.9122,79.8520 6.9030,79.8545 6.8952,79.8568 6.8830,79.8602 6.8822,79.8578`,
 };
 
-function listRoads(linesByName, tags) {
-  return Object.values(linesByName).map((line) => ({
+const listRoads = (linesByName, tags) =>
+  Object.values(linesByName).map((line) => ({
     tags,
     positions: parseLine(line),
   }));
-}
 
 export const MAIN_ROADS = [
   ...listRoads(TRUNK_ROADS, { highway: "trunk" }),

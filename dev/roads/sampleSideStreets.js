@@ -10,14 +10,14 @@ const BLOCK_DEGREES = 0.0036;
 const TILT = 0.2;
 const WATER_SAMPLE_FRACTIONS = [0, 0.25, 0.5, 0.75, 1];
 
-function getGridPosition({ south, west }, row, column) {
+const getGridPosition = ({ south, west }, row, column) => {
   const north = row + TILT * column + 0.3 * Math.sin(0.9 * column + 0.5 * row);
   const east = column - TILT * row + 0.3 * Math.sin(0.7 * row + 1.3 * column);
   return [west + east * BLOCK_DEGREES, south + north * BLOCK_DEGREES];
-}
+};
 
-function isOnLand([start, end]) {
-  return WATER_SAMPLE_FRACTIONS.every((fraction) => {
+const isOnLand = ([start, end]) =>
+  WATER_SAMPLE_FRACTIONS.every((fraction) => {
     const position = start.map(
       (degrees, axis) => degrees + fraction * (end[axis] - degrees),
     );
@@ -26,7 +26,6 @@ function isOnLand([start, end]) {
       !WATERS.some((water) => booleanPointInPolygon(position, water))
     );
   });
-}
 
 function* generateSegments(grid) {
   for (let row = 0; row < grid.rowCount; row++) {
@@ -40,8 +39,7 @@ function* generateSegments(grid) {
   }
 }
 
-export function listSideStreets() {
-  return GRIDS.flatMap((grid) => [...generateSegments(grid)])
+export const listSideStreets = () =>
+  GRIDS.flatMap((grid) => [...generateSegments(grid)])
     .filter(isOnLand)
     .map((positions) => ({ tags: { highway: "residential" }, positions }));
-}

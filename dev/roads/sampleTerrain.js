@@ -25,14 +25,14 @@ const KELANI_RIVER = `
   6.9385,79.9850 6.9422,79.9445 6.9497,79.9300 6.9472,79.9180 6.9507,79.9080 6.9487,79.8990 6.9524,79.8905
   6.9547,79.8828 6.9610,79.8782 6.9675,79.8797 6.9735,79.8826 6.9782,79.8797 6.9805,79.8740 6.9792,79.8682`;
 
-function createPolygonFeature(kind, outline) {
+const createPolygonFeature = (kind, outline) => {
   const ring = parseLine(outline);
   return {
     type: "Feature",
     properties: { kind },
     geometry: { type: "Polygon", coordinates: [[...ring, ring[0]]] },
   };
-}
+};
 
 export const LAND = createPolygonFeature("land", ISLAND);
 export const WATERS = [

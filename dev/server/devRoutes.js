@@ -9,7 +9,7 @@ import { verifyRider } from "./verifyRider.js";
 const MAX_LISTED_MESSAGES = 30;
 
 /** The panel's endpoints. They need no token, so the dev server listens only on loopback. */
-export function createDevRoutes(server, { basemap, messages, simulator }) {
+export const createDevRoutes = (server, { basemap, messages, simulator }) => {
   const { services } = server;
   const router = express.Router();
 
@@ -76,4 +76,4 @@ export function createDevRoutes(server, { basemap, messages, simulator }) {
     response.status(500).json({ error: { message: error.message } }),
   );
   return router;
-}
+};

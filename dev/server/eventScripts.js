@@ -18,7 +18,7 @@ const createStep = (type, data, durationMs = SECOND_MS) => ({
 });
 
 /** An offer for the order record `order`, which then expires. */
-export function createOfferScript({ clock, orders }, order) {
+export const createOfferScript = ({ clock, orders }, order) => {
   const { lat, lng } = getStartPosition(getPickupPoint(order));
   const now = clock.now();
   const offer = serializeOffer({
@@ -32,15 +32,15 @@ export function createOfferScript({ clock, orders }, order) {
     createStep("offer.new", offer, SCRIPTED_OFFER_MS),
     createStep("offer.expired", { id: offer.id, orderId: order.id }),
   ];
-}
+};
 
 /** Replays a delivered order. The last event is the stored order, so the app's cache ends correct. */
-export function createDeliveryScript({ clock, orders, routing }, order) {
+export const createDeliveryScript = ({ clock, orders, routing }, order) => {
   const deliveredOrder = orders.getDetail(order, "center");
   const { center, hospital, rider, custody } = deliveredOrder;
   const now = toIsoTime(clock.now());
 
-  function listLegSteps(trackedOrder, from, to) {
+  const listLegSteps = (trackedOrder, from, to) => {
     const route = routing.findRoute({ from, to, vehicle: rider.vehicle });
     const etaMinutes = Math.ceil((route.seconds * SECOND_MS) / MINUTE_MS);
     return [
@@ -66,7 +66,7 @@ export function createDeliveryScript({ clock, orders, routing }, order) {
           }),
       ),
     ];
-  }
+  };
 
   const requestedOrder = {
     ...deliveredOrder,
@@ -101,4 +101,4 @@ export function createDeliveryScript({ clock, orders, routing }, order) {
     ...listLegSteps(pickedUpOrder, center, hospital),
     createStep("order.updated", deliveredOrder),
   ];
-}
+};

@@ -9,11 +9,11 @@ import {
 const POLL_TIMEOUT_MS = 5 * MINUTE_MS;
 
 /** Runs demo riders, each for one order. `runs` holds their progress, for the panel. */
-export function createRiderSimulator(server) {
+export const createRiderSimulator = (server) => {
   const { services, clock, wait } = server;
   const runs = [];
 
-  async function pollUntilFound(findValue, description) {
+  const pollUntilFound = async (findValue, description) => {
     const timeoutAt = clock.now() + POLL_TIMEOUT_MS;
     while (clock.now() < timeoutAt) {
       const value = await findValue();
@@ -21,10 +21,10 @@ export function createRiderSimulator(server) {
       await wait(STEP_INTERVAL_MS);
     }
     throw new Error(`Timed out waiting for ${description}`);
-  }
+  };
 
   /** A claim keeps two runs from starting in the same network for one order. */
-  function claimWaitingOrder(run) {
+  const claimWaitingOrder = (run) => {
     const order = listPanelOrders(services).findLast(
       ({ id, status }) =>
         status === "requested" &&
@@ -32,10 +32,10 @@ export function createRiderSimulator(server) {
     );
     run.orderId = order?.id;
     return order;
-  }
+  };
 
   /** Resolves to false if the job is closed before its delivery. */
-  async function completeJob(run, rider, job) {
+  const completeJob = async (run, rider, job) => {
     run.status = `Driving to ${job.center.name}`;
     if (!(await rider.driveRoute(job))) return false;
     const pickedUpJob = await rider.scanBatch(job, "pickup");
@@ -43,9 +43,9 @@ export function createRiderSimulator(server) {
     if (!(await rider.driveRoute(pickedUpJob))) return false;
     await rider.scanBatch(job, "delivery");
     return true;
-  }
+  };
 
-  async function executeRun(run) {
+  const executeRun = async (run) => {
     const { networkId, center } = await pollUntilFound(
       () => claimWaitingOrder(run),
       "an order",
@@ -68,10 +68,10 @@ export function createRiderSimulator(server) {
     } finally {
       await rider.setDuty(false);
     }
-  }
+  };
 
   /** Resolves to the run once it has ended. A failure becomes its `status`. */
-  async function sendRider() {
+  const sendRider = async () => {
     const runNumber = runs.length + 1;
     const run = {
       name: `Demo Rider ${runNumber}`,
@@ -87,7 +87,7 @@ export function createRiderSimulator(server) {
     }
     run.isActive = false;
     return run;
-  }
+  };
 
   return { runs, sendRider };
-}
+};

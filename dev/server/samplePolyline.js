@@ -5,7 +5,7 @@ import { getDistanceMeters } from "@labpalam/rules";
 const MAX_STEP_METERS = 4000;
 
 /** Returns at least `minStepCount` evenly spaced points along an encoded polyline, up to its end. */
-export function samplePolyline(polyline, minStepCount) {
+export const samplePolyline = (polyline, minStepCount) => {
   const vertices = [];
   for (const [lat, lng] of polylineCodec.decode(polyline)) {
     const previous = vertices.at(-1);
@@ -33,4 +33,4 @@ export function samplePolyline(polyline, minStepCount) {
       lng: start.lng + fraction * (end.lng - start.lng),
     };
   });
-}
+};

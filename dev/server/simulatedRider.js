@@ -17,10 +17,10 @@ export const getStartPosition = (center) => ({
 });
 
 /** Registers a verified rider in a network, and returns that rider's actions on the public API. */
-export async function registerSimulatedRider(
+export const registerSimulatedRider = async (
   server,
   { login, name, networkId },
-) {
+) => {
   const { services, clock, wait } = server;
   const client = createApiClient(
     server.url,
@@ -38,25 +38,25 @@ export async function registerSimulatedRider(
   const setDuty = (onDuty) => client.put("/rider/duty", { onDuty });
   const acceptOffer = (offer) => client.post(`/offers/${offer.id}/accept`);
 
-  function sendPing(position) {
+  const sendPing = (position) => {
     const now = toIsoTime(clock.now());
     return client.post("/rider/pings", {
       sentAt: now,
       fixes: [{ ...position, at: now }],
     });
-  }
+  };
 
   /** Drives to the job's next stop. Resolves to false if the job is closed on the way. */
-  async function driveRoute(job) {
+  const driveRoute = async (job) => {
     for (const position of samplePolyline(job.routePolyline, STEPS_PER_LEG)) {
       await wait(STEP_INTERVAL_MS);
       const { jobIds } = await sendPing(position);
       if (!jobIds.includes(job.id)) return false;
     }
     return true;
-  }
+  };
 
-  function scanBatch(job, step) {
+  const scanBatch = (job, step) => {
     const { lat, lng } = step === "pickup" ? job.center : job.hospital;
     const now = toIsoTime(clock.now());
     // The API never gives a rider the code. This lookup stands in for reading the bag's label.
@@ -70,7 +70,7 @@ export async function registerSimulatedRider(
       lat,
       lng,
     });
-  }
+  };
 
   return { setDuty, acceptOffer, sendPing, driveRoute, scanBatch };
-}
+};

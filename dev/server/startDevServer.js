@@ -25,13 +25,13 @@ const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
  * @param {typeof systemClock} [options.clock]
  * @param {(durationMs: number) => Promise<void>} [options.wait] Paces the demo riders on `clock`.
  */
-export async function startDevServer({
+export const startDevServer = async ({
   port,
   roads,
   onMessage,
   clock = systemClock,
   wait = waitInRealTime,
-}) {
+}) => {
   const dependencies = {
     database: openDatabase(":memory:"),
     clock,
@@ -67,4 +67,4 @@ export async function startDevServer({
     createDevRoutes(server, { basemap: roads.basemap, messages, simulator }),
   );
   return { ...server, simulator, close };
-}
+};

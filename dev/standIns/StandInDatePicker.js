@@ -23,9 +23,9 @@ const StandInDatePicker = ({
   const { dark } = useTheme();
   const inputRef = useRef(null);
 
-  function confirmDate() {
+  const confirmDate = () => {
     if (inputRef.current.reportValidity()) onConfirm(inputRef.current.value);
-  }
+  };
 
   if (!open) return null;
   return (

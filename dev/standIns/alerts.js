@@ -3,7 +3,7 @@ import { appendRecord, useStandInStore } from "./standInStore.js";
 
 const tapListeners = new Set();
 
-function markDismissed(id) {
+const markDismissed = (id) => {
   useStandInStore.setState(({ notifications }) => ({
     notifications: notifications.map((notification) =>
       notification.id === id
@@ -11,16 +11,16 @@ function markDismissed(id) {
         : notification,
     ),
   }));
-}
+};
 
-export function tapNotification(id) {
+export const tapNotification = (id) => {
   const { notifications } = useStandInStore.getState();
   const { data = {} } = notifications.findLast(
     (notification) => notification.id === id,
   );
   markDismissed(id);
   for (const listener of tapListeners) listener(data);
-}
+};
 
 export const alerts = {
   ...createPermissionMethods("notificationPermission"),

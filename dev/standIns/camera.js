@@ -13,23 +13,23 @@ const { getPermission, requestPermission } =
   createPermissionMethods("cameraPermission");
 const codeListeners = new Set();
 
-export function useCameraPermission() {
+export const useCameraPermission = () => {
   const status = useStandInStore((state) => state.cameraPermission);
   return [PERMISSIONS_BY_STATUS[status], requestPermission, getPermission];
-}
+};
 
-export function subscribeToCodes(listener) {
+export const subscribeToCodes = (listener) => {
   codeListeners.add(listener);
   useStandInStore.setState({ cameraActive: true });
   return () => {
     codeListeners.delete(listener);
     useStandInStore.setState({ cameraActive: codeListeners.size > 0 });
   };
-}
+};
 
 /** Reports `code` to the active camera view `frameCount` times in one tick. */
-export function showCode(code, frameCount = 1) {
+export const showCode = (code, frameCount = 1) => {
   for (let frameIndex = 0; frameIndex < frameCount; frameIndex += 1) {
     for (const listener of codeListeners) listener(code);
   }
-}
+};

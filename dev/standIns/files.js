@@ -1,15 +1,15 @@
 import { appendRecord } from "./standInStore.js";
 
-function convertToBytes(content, encoding) {
+const convertToBytes = (content, encoding) => {
   if (typeof content !== "string") return content;
   if (encoding === "base64")
     return Uint8Array.from(atob(content), (character) =>
       character.charCodeAt(0),
     );
   return new TextEncoder().encode(content);
-}
+};
 
-async function shareFile({ fileName, mimeType, content, encoding }) {
+const shareFile = async ({ fileName, mimeType, content, encoding }) => {
   const bytes = convertToBytes(content, encoding);
   appendRecord("sharedFiles", { fileName, mimeType, bytes });
 
@@ -18,7 +18,7 @@ async function shareFile({ fileName, mimeType, content, encoding }) {
   link.download = fileName;
   link.click();
   URL.revokeObjectURL(link.href);
-}
+};
 
 /** A download takes the place of the share sheet. */
 export const files = {

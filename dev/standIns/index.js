@@ -18,7 +18,7 @@ import { setControls, useStandInStore } from "./standInStore.js";
 import { storage, tokenStore } from "./storage.js";
 
 /** Installs the browser's device modules, and `window.standIns` for the panel and the tests. */
-export function installStandIns() {
+export const installStandIns = () => {
   window.XMLHttpRequest = InterruptibleRequest;
   // On by default on phones. With it off, inactive tabs stay visible to the keyboard and to tests.
   enableScreens();
@@ -56,4 +56,4 @@ export function installStandIns() {
     showCode,
     tapNotification,
   };
-}
+};

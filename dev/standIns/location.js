@@ -5,17 +5,17 @@ const ACCURACY_METERS = 8;
 let handleFixes;
 let updateTimer;
 
-export function defineLocationTask(handler) {
+export const defineLocationTask = (handler) => {
   handleFixes = handler;
-}
+};
 
-function assertPermission() {
+const assertPermission = () => {
   if (useStandInStore.getState().locationPermission !== "granted") {
     throw new Error("Location permission is not granted");
   }
-}
+};
 
-function recordFix() {
+const recordFix = () => {
   const { lat, lng } = useStandInStore.getState().position;
   const fix = {
     lat,
@@ -25,10 +25,10 @@ function recordFix() {
   };
   useStandInStore.setState({ lastKnownFix: fix });
   return fix;
-}
+};
 
 /** Runs the background task once with the current position, if location updates are running. */
-export async function emitFix() {
+export const emitFix = async () => {
   const { locationUpdatesRunning, locationHangs, locationPermission } =
     useStandInStore.getState();
   if (
@@ -38,13 +38,13 @@ export async function emitFix() {
   ) {
     await handleFixes([recordFix()]);
   }
-}
+};
 
-export async function openSettings() {
+export const openSettings = async () => {
   useStandInStore.setState((state) => ({
     settingsOpenCount: state.settingsOpenCount + 1,
   }));
-}
+};
 
 export const location = {
   ...createPermissionMethods("locationPermission"),

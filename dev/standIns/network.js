@@ -1,11 +1,9 @@
 import { useStandInStore } from "./standInStore.js";
 
-function describeNetwork({ offline, internetReachable }) {
-  return {
-    isConnected: !offline,
-    isInternetReachable: offline ? false : internetReachable,
-  };
-}
+const describeNetwork = ({ offline, internetReachable }) => ({
+  isConnected: !offline,
+  isInternetReachable: offline ? false : internetReachable,
+});
 
 export const network = {
   subscribe(listener) {
@@ -22,11 +20,10 @@ export const network = {
 };
 
 /** Calls `listener` each time the offline control is turned on. Returns the unsubscribe function. */
-export function subscribeToDisconnect(listener) {
-  return useStandInStore.subscribe((state, previousState) => {
+export const subscribeToDisconnect = (listener) =>
+  useStandInStore.subscribe((state, previousState) => {
     if (state.offline && !previousState.offline) listener();
   });
-}
 
 /** Fails like a lost connection while offline. axios uses it; the dev tools use fetch, which stays up. */
 export class InterruptibleRequest extends XMLHttpRequest {

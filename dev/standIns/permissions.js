@@ -7,18 +7,17 @@ export const PERMISSIONS_BY_STATUS = {
 };
 
 /** Returns `getPermission` and `requestPermission` for the status held in `controlName`. */
-export function createPermissionMethods(controlName) {
-  async function getPermission() {
-    return PERMISSIONS_BY_STATUS[useStandInStore.getState()[controlName]];
-  }
+export const createPermissionMethods = (controlName) => {
+  const getPermission = async () =>
+    PERMISSIONS_BY_STATUS[useStandInStore.getState()[controlName]];
 
-  async function requestPermission() {
+  const requestPermission = async () => {
     const state = useStandInStore.getState();
     if (state[controlName] === "undetermined") {
       useStandInStore.setState({ [controlName]: state.promptAnswer });
     }
     return getPermission();
-  }
+  };
 
   return { getPermission, requestPermission };
-}
+};

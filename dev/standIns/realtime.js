@@ -4,11 +4,11 @@ import { useStandInStore } from "./standInStore.js";
 const ABNORMAL_CLOSURE = 1006;
 const openSockets = new Set();
 
-function createUnreachableSocket() {
+const createUnreachableSocket = () => {
   const socket = { send() {}, close() {} };
   queueMicrotask(() => socket.onclose?.({ code: ABNORMAL_CLOSURE }));
   return socket;
-}
+};
 
 export const realtime = {
   openSocket(url) {
@@ -35,7 +35,7 @@ export const realtime = {
 };
 
 /** Delivers `event`, a `{type, data}` object, to the app as if the server had sent it. */
-export function emitRealtimeEvent(event) {
+export const emitRealtimeEvent = (event) => {
   for (const socket of openSockets)
     socket.onmessage?.({ data: JSON.stringify(event) });
-}
+};

@@ -50,16 +50,16 @@ export const useStandInStore = create(
   }),
 );
 
-export function setControls(controls) {
+export const setControls = (controls) => {
   const unknownName = Object.keys(controls).find(
     (name) => !(name in DEFAULT_CONTROLS),
   );
   if (unknownName) throw new Error(`Unknown stand-in control "${unknownName}"`);
   useStandInStore.setState(controls);
-}
+};
 
-export function appendRecord(listName, record) {
+export const appendRecord = (listName, record) => {
   useStandInStore.setState((state) => ({
     [listName]: [...state[listName], record],
   }));
-}
+};

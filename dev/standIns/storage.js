@@ -8,11 +8,11 @@ export const storage = {
   removeItem: async (key) => sessionStorage.removeItem(key),
 };
 
-function openKeychain() {
+const openKeychain = () => {
   if (useStandInStore.getState().tokenStoreFails)
     throw new Error("The keychain is unavailable");
   return storage;
-}
+};
 
 export const tokenStore = {
   getToken: async () => openKeychain().getItem(TOKEN_KEY),

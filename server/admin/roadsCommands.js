@@ -12,7 +12,7 @@ import {
   runWithServices,
 } from "./commandContext.js";
 
-async function runImport(extractPath) {
+const runImport = async (extractPath) => {
   const dataDirectory = getDataDirectory();
   const progressBar = new cliProgress.SingleBar({
     format: "[{bar}] {percentage}% {stage}",
@@ -31,7 +31,7 @@ async function runImport(extractPath) {
   console.log(
     `Imported ${getJunctionCount(graph)} junctions and ${kilometers} km of road. Restart the server to use them.`,
   );
-}
+};
 
 /** Yields one line for each request, so that output and input stay aligned when a request is invalid. */
 async function* answerRouteRequests(routing, input) {
@@ -48,13 +48,13 @@ async function* answerRouteRequests(routing, input) {
   }
 }
 
-function runRoute({ database, clock, logger }) {
+const runRoute = ({ database, clock, logger }) => {
   const roadMap = loadRoadMap(getDataDirectory());
   const routing = createRoutingService({ database, clock, roadMap, logger });
   return pipeline(answerRouteRequests(routing, process.stdin), process.stdout);
-}
+};
 
-export function registerRoadsCommands(program) {
+export const registerRoadsCommands = (program) => {
   const roads = program
     .command("roads")
     .description("import and query the road map");
@@ -69,4 +69,4 @@ export function registerRoadsCommands(program) {
       'answer each JSON line of stdin: {"from":{lat,lng},"to":{lat,lng},"at"?,"vehicle"?}',
     )
     .action(() => runWithServices(runRoute));
-}
+};

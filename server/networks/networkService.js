@@ -44,13 +44,11 @@ export const createNetworkService = ({
   };
 
   const listServiceAreas = (networkId) =>
-    queries.listServiceAreas
-      .all(networkId)
-      .map(({ id, displayPolygon }) => ({
-        id,
-        networkId,
-        polygon: JSON.parse(displayPolygon),
-      }));
+    queries.listServiceAreas.all(networkId).map(({ id, displayPolygon }) => ({
+      id,
+      networkId,
+      polygon: JSON.parse(displayPolygon),
+    }));
 
   const addNetwork = ({ name, slaMinutesRoutine, slaMinutesUrgent }) => {
     const network = {

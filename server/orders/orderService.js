@@ -24,13 +24,11 @@ export const createOrderService = ({ database, events, ledger }) => {
   };
 
   const listLines = (orderId) =>
-    queries.listLines
-      .all(orderId)
-      .map((line) => ({
-        ...line,
-        tempSensitive: Boolean(line.tempSensitive),
-        barcodes: JSON.parse(line.barcodes),
-      }));
+    queries.listLines.all(orderId).map((line) => ({
+      ...line,
+      tempSensitive: Boolean(line.tempSensitive),
+      barcodes: JSON.parse(line.barcodes),
+    }));
 
   /** The API's order as `role` sees it, without its ledger. */
   const getSummary = (order, role) =>

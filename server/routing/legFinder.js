@@ -14,11 +14,11 @@ const MAX_CACHED_LEGS = 20_000;
  */
 
 /** Returns `findLeg(from, to, vehicle)`, which falls back to the approximate leg and caches both kinds. */
-export function createLegFinder({ roadMap, logger }) {
+export const createLegFinder = ({ roadMap, logger }) => {
   const findRoadLeg = roadMap ? createRoadRouter(roadMap) : () => null;
   const cache = new LRUCache({ max: MAX_CACHED_LEGS });
 
-  function tryRoadLeg(from, to, profile) {
+  const tryRoadLeg = (from, to, profile) => {
     try {
       return findRoadLeg(from, to, profile);
     } catch (error) {
@@ -28,7 +28,7 @@ export function createLegFinder({ roadMap, logger }) {
       );
       return null;
     }
-  }
+  };
 
   return function findLeg(from, to, vehicle) {
     const profile = getVehicleProfile(vehicle);
@@ -40,4 +40,4 @@ export function createLegFinder({ roadMap, logger }) {
     }
     return leg;
   };
-}
+};

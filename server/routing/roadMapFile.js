@@ -8,12 +8,11 @@ import {
 import path from "node:path";
 import { decodeRoadMap, encodeRoadMap } from "./graph/roadMapCodec.js";
 
-export function getRoadMapPath(dataDirectory) {
-  return path.join(dataDirectory, "roads.map");
-}
+export const getRoadMapPath = (dataDirectory) =>
+  path.join(dataDirectory, "roads.map");
 
 /** Replaces the stored map atomically: a failed write leaves the previous one in place. */
-export function saveRoadMap(dataDirectory, roadMap) {
+export const saveRoadMap = (dataDirectory, roadMap) => {
   const filePath = getRoadMapPath(dataDirectory);
   const temporaryPath = `${filePath}.${process.pid}.tmp`;
   try {
@@ -22,10 +21,10 @@ export function saveRoadMap(dataDirectory, roadMap) {
   } finally {
     rmSync(temporaryPath, { force: true });
   }
-}
+};
 
 /** Returns null when no map was imported. Throws when the file is corrupt or of another format version. */
-export function loadRoadMap(dataDirectory) {
+export const loadRoadMap = (dataDirectory) => {
   const filePath = getRoadMapPath(dataDirectory);
   if (!existsSync(filePath)) return null;
   try {
@@ -36,4 +35,4 @@ export function loadRoadMap(dataDirectory) {
       { cause: error },
     );
   }
-}
+};

@@ -23,14 +23,13 @@ const EXPECTED_VALUES = {
 // As in the API, null is an absent value.
 const omitNullValue = (_key, value) => value ?? undefined;
 
-function describeIssue({ path: [field] }) {
-  return field
+const describeIssue = ({ path: [field] }) =>
+  field
     ? `${field} must be ${EXPECTED_VALUES[field]}.`
     : "The request must be a JSON object.";
-}
 
 /** Parses one input line of `roads route` to `{request}`, or to `{error}` with a message for the operator. */
-export function parseRouteRequest(line) {
+export const parseRouteRequest = (line) => {
   let json;
   try {
     // trim() also removes the byte order mark that some editors put before the first line.
@@ -42,4 +41,4 @@ export function parseRouteRequest(line) {
   return error
     ? { error: [...new Set(error.issues.map(describeIssue))].join(" ") }
     : { request: data };
-}
+};

@@ -7,11 +7,11 @@ import { createRunPlanner } from "./planning/runPlanner.js";
  * Routes, arrival estimates and stop orders. Points are `{lat, lng}` and times are epoch
  * milliseconds. When `roadMap` is null, every route is approximate.
  */
-export function createRoutingService({ database, clock, roadMap, logger }) {
+export const createRoutingService = ({ database, clock, roadMap, logger }) => {
   const findLeg = createLegFinder({ roadMap, logger });
   const travelTimeModel = createTravelTimeModel(database);
 
-  function findRoute({ from, to, at = clock.now(), vehicle }) {
+  const findRoute = ({ from, to, at = clock.now(), vehicle }) => {
     const leg = findLeg(from, to, vehicle);
     const estimateSeconds = travelTimeModel.createEstimator(vehicle, at);
     return {
@@ -20,16 +20,16 @@ export function createRoutingService({ database, clock, roadMap, logger }) {
       approximate: leg.approximate,
       polyline: polylineCodec.encode(leg.listPoints()),
     };
-  }
+  };
 
-  function recordCompletedLeg({ from, to, vehicle, startedAt, finishedAt }) {
+  const recordCompletedLeg = ({ from, to, vehicle, startedAt, finishedAt }) => {
     const leg = findLeg(from, to, vehicle);
     travelTimeModel.recordLeg({ leg, vehicle, startedAt, finishedAt });
-  }
+  };
 
   return {
     findRoute,
     planRun: createRunPlanner({ findLeg, travelTimeModel }),
     recordCompletedLeg,
   };
-}
+};

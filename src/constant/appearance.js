@@ -52,9 +52,8 @@ const DEFAULT_NOTIFICATION_APPEARANCE = {
   tone: "blue",
 };
 
-export function getNotificationAppearance(kind) {
-  return NOTIFICATION_APPEARANCE[kind] ?? DEFAULT_NOTIFICATION_APPEARANCE;
-}
+export const getNotificationAppearance = (kind) =>
+  NOTIFICATION_APPEARANCE[kind] ?? DEFAULT_NOTIFICATION_APPEARANCE;
 
 export const VERIFICATION_APPEARANCE = {
   pending: { tone: "amber", icon: "hourglass-outline" },

@@ -58,7 +58,7 @@ const DARK_PALETTE = {
   },
 };
 
-function createTheme(baseTheme, palette) {
+const createTheme = (baseTheme, palette) => {
   const { tones, card } = palette;
   return {
     ...baseTheme,
@@ -99,7 +99,7 @@ function createTheme(baseTheme, palette) {
       },
     },
   };
-}
+};
 
 export const LIGHT_THEME = createTheme(MD3LightTheme, LIGHT_PALETTE);
 export const DARK_THEME = createTheme(MD3DarkTheme, DARK_PALETTE);

@@ -10,7 +10,7 @@ const HAPTIC_TYPES = {
 };
 
 /** With no handler, expo-notifications drops a notification raised while the app is open. */
-export function enableForegroundNotifications() {
+export const enableForegroundNotifications = () => {
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,
@@ -19,7 +19,7 @@ export function enableForegroundNotifications() {
       shouldSetBadge: false,
     }),
   });
-}
+};
 
 /** @type {import("./index.js").Alerts} */
 export const alerts = {
@@ -47,10 +47,10 @@ export const alerts = {
   dismissNotification: (id) => Notifications.dismissNotificationAsync(id),
 
   addTapListener(listener) {
-    function handleResponse(response) {
+    const handleResponse = (response) => {
       Notifications.clearLastNotificationResponse();
       listener(response.notification.request.content.data);
-    }
+    };
     const launchResponse = Notifications.getLastNotificationResponse();
     if (launchResponse) handleResponse(launchResponse);
     const subscription =

@@ -2,7 +2,7 @@ import * as Sentry from "@sentry/react-native";
 import { scrubCrashEvent } from "./scrubCrashEvent.js";
 
 /** Starts Sentry. With an empty `dsn` it stays off, and `captureError` does nothing. */
-export function startCrashReports(dsn) {
+export const startCrashReports = (dsn) => {
   if (!dsn) return;
   Sentry.init({
     dsn,
@@ -12,7 +12,7 @@ export function startCrashReports(dsn) {
     maxBreadcrumbs: 0,
     beforeSend: scrubCrashEvent,
   });
-}
+};
 
 export const crashReports = {
   captureError(error) {

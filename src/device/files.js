@@ -4,13 +4,18 @@ import { shareAsync } from "expo-sharing";
 
 const A4_POINTS = { width: 595, height: 842 };
 
-async function shareFile({ fileName, mimeType, content, encoding = "utf8" }) {
+const shareFile = async ({
+  fileName,
+  mimeType,
+  content,
+  encoding = "utf8",
+}) => {
   const file = new File(Paths.cache, fileName);
   file.write(content, { encoding });
   await shareAsync(file.uri, { mimeType });
-}
+};
 
-async function sharePdf({ fileName, html }) {
+const sharePdf = async ({ fileName, html }) => {
   // expo-print gives its file a random name, so the content is written again as `fileName`.
   const { base64 } = await printToFileAsync({
     html,
@@ -23,7 +28,7 @@ async function sharePdf({ fileName, html }) {
     content: base64,
     encoding: "base64",
   });
-}
+};
 
 /** @type {import("./index.js").Files} */
 export const files = { shareFile, sharePdf };

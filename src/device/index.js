@@ -187,6 +187,6 @@
 export const device = {};
 
 /** @param {Device} modules */
-export function installDevice(modules) {
+export const installDevice = (modules) => {
   Object.assign(device, modules);
-}
+};

@@ -3,32 +3,30 @@ import * as TaskManager from "expo-task-manager";
 
 const TASK_NAME = "rider-location";
 
-function convertToFix({ coords, timestamp }) {
-  return {
-    lat: coords.latitude,
-    lng: coords.longitude,
-    at: new Date(timestamp).toISOString(),
-    accuracy: coords.accuracy ?? undefined,
-  };
-}
+const convertToFix = ({ coords, timestamp }) => ({
+  lat: coords.latitude,
+  lng: coords.longitude,
+  at: new Date(timestamp).toISOString(),
+  accuracy: coords.accuracy ?? undefined,
+});
 
 /** An approximate position is kilometers off, so only the precise permission counts as granted. */
-function requirePrecision(permission) {
+const requirePrecision = (permission) => {
   const isApproximate =
     permission.android?.accuracy === "coarse" ||
     permission.ios?.accuracy === "reduced";
   return permission.granted && isApproximate
     ? { status: "denied", granted: false, canAskAgain: false }
     : permission;
-}
+};
 
 /** Call at module scope: the system can start the task with no React tree mounted. */
-export function defineLocationTask(handleFixes) {
+export const defineLocationTask = (handleFixes) => {
   TaskManager.defineTask(TASK_NAME, async ({ data, error }) => {
     // An error event, such as iOS's kCLErrorLocationUnknown, has no fix, and updates continue.
     if (!error) await handleFixes(data.locations.map(convertToFix));
   });
-}
+};
 
 /** @type {import("./index.js").Location} */
 export const location = {

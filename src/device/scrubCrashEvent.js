@@ -20,37 +20,30 @@ const FRAME_FIELDS = [
   "platform",
 ];
 
-function pickFields(source, names) {
-  return Object.fromEntries(
+const pickFields = (source, names) =>
+  Object.fromEntries(
     Object.entries(source ?? {}).filter(([name]) => names.includes(name)),
   );
-}
 
 // An exception's message is dropped, since it can quote any value that the app held.
-function scrubException({ type, mechanism, stacktrace }) {
-  return {
-    type,
-    mechanism: mechanism && pickFields(mechanism, ["type", "handled"]),
-    stacktrace: stacktrace && {
-      frames: stacktrace.frames?.map((frame) =>
-        pickFields(frame, FRAME_FIELDS),
-      ),
-    },
-  };
-}
+const scrubException = ({ type, mechanism, stacktrace }) => ({
+  type,
+  mechanism: mechanism && pickFields(mechanism, ["type", "handled"]),
+  stacktrace: stacktrace && {
+    frames: stacktrace.frames?.map((frame) => pickFields(frame, FRAME_FIELDS)),
+  },
+});
 
 /** Reduces a Sentry event to where the code failed, in which release, on which kind of phone. */
-export function scrubCrashEvent(event) {
-  return {
-    ...pickFields(event, EVENT_FIELDS),
-    exception: { values: event.exception?.values?.map(scrubException) ?? [] },
-    contexts: {
-      os: pickFields(event.contexts?.os, ["name", "version"]),
-      device: pickFields(event.contexts?.device, [
-        "manufacturer",
-        "model",
-        "memory_size",
-      ]),
-    },
-  };
-}
+export const scrubCrashEvent = (event) => ({
+  ...pickFields(event, EVENT_FIELDS),
+  exception: { values: event.exception?.values?.map(scrubException) ?? [] },
+  contexts: {
+    os: pickFields(event.contexts?.os, ["name", "version"]),
+    device: pickFields(event.contexts?.device, [
+      "manufacturer",
+      "model",
+      "memory_size",
+    ]),
+  },
+});

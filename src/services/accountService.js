@@ -9,7 +9,7 @@ import { syncServerClock } from "./serverClock.js";
 export const ACCOUNT_KEY = ["account"];
 
 /** Fetches the account into the session store. */
-export async function refreshAccount() {
+export const refreshAccount = async () => {
   const sessionAtRequest = useSessionStore.getState();
   const { serverTime, ...account } = await apiClient.get("/me");
   syncServerClock(serverTime);
@@ -19,17 +19,17 @@ export async function refreshAccount() {
 
   await updateAccount(account);
   return account;
-}
+};
 
-export async function updatePreferences(preferences) {
+export const updatePreferences = async (preferences) => {
   const { language, notificationSettings } = await apiClient.patch(
     "/me",
     preferences,
   );
   await updateAccount({ language, notificationSettings });
-}
+};
 
-async function registerRole(role, values) {
+const registerRole = async (role, values) => {
   try {
     await updateAccount({
       role,
@@ -40,25 +40,21 @@ async function registerRole(role, values) {
     // An earlier attempt succeeded although its reply was lost.
     await refreshAccount();
   }
-}
+};
 
-export function registerCenter(values) {
-  return registerRole("center", values);
-}
+export const registerCenter = (values) => registerRole("center", values);
 
-export function registerRider(values) {
-  return registerRole("rider", values);
-}
+export const registerRider = (values) => registerRole("rider", values);
 
-export async function updateCenter(values) {
+export const updateCenter = async (values) => {
   await updateAccount({ center: await apiClient.patch("/center", values) });
-}
+};
 
-export async function updateRider(values) {
+export const updateRider = async (values) => {
   await updateAccount({ rider: await apiClient.patch("/rider", values) });
-}
+};
 
-export async function deleteAccount() {
+export const deleteAccount = async () => {
   await apiClient.delete("/me");
   await endSession("deleted");
-}
+};

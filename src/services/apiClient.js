@@ -40,7 +40,7 @@ const createWrongUserError = () =>
 const isCurrentSession = (config) =>
   config.token === useSessionStore.getState().token;
 
-async function prepareRequest(config) {
+const prepareRequest = async (config) => {
   // The location task sends requests before any screen has restored the session.
   await restoreSession();
   const { token, account } = useSessionStore.getState();
@@ -52,15 +52,15 @@ async function prepareRequest(config) {
   config.headers["Accept-Language"] = i18n.language;
   if (config.token) config.headers.Authorization = `Bearer ${config.token}`;
   return config;
-}
+};
 
-function handleResponse(response) {
+const handleResponse = (response) => {
   reportServerReachable();
   if (!isCurrentSession(response.config)) throw createWrongUserError();
   return response.data;
-}
+};
 
-async function handleFailure(error) {
+const handleFailure = async (error) => {
   if (!error.isAxiosError) throw error;
 
   const apiError = createApiError(error);
@@ -72,7 +72,7 @@ async function handleFailure(error) {
   if (apiError.status === 401 && isCurrentSession(error.config))
     await endSession("expired");
   throw apiError;
-}
+};
 
 apiClient.interceptors.request.use(prepareRequest);
 apiClient.interceptors.response.use(handleResponse, handleFailure);

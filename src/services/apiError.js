@@ -17,7 +17,7 @@ export class ApiError extends Error {
 }
 
 /** Converts an axios rejection to an ApiError whose `message` is in the user's language. */
-export function createApiError({ response, code }) {
+export const createApiError = ({ response, code }) => {
   if (response?.data?.error?.code)
     return new ApiError({ ...response.data.error, status: response.status });
   if (response) {
@@ -36,11 +36,10 @@ export function createApiError({ response, code }) {
         code: "unreachable",
         message: i18n.t("common:failures.unreachable"),
       });
-}
+};
 
 /** Returns text for the user. Only an ApiError's own `message` is translated. */
-export function getErrorMessage(error) {
-  return error instanceof ApiError
+export const getErrorMessage = (error) =>
+  error instanceof ApiError
     ? error.message
     : i18n.t("common:failures.unexpected");
-}

@@ -7,7 +7,7 @@ import { i18n } from "./i18n.js";
 import { putDuty } from "./riderService.js";
 
 /** useTracking starts and stops the location updates when the account's `onDuty` changes. */
-export async function setDuty(onDuty) {
+export const setDuty = async (onDuty) => {
   if (onDuty)
     await device.alerts.requestPermission({
       channelName: i18n.t("rider:alerts.channel"),
@@ -16,10 +16,10 @@ export async function setDuty(onDuty) {
   // A rider who grants the permission again was on duty already, so nothing changed.
   if (onDuty && useTrackingStore.getState().isLocationBlocked)
     await startTracking();
-}
+};
 
 /** Resolves to false when the permission is missing or the system refuses to start the updates. */
-async function startLocationUpdates() {
+const startLocationUpdates = async () => {
   const { granted } = await device.location.getPermission();
   if (!granted) return false;
   try {
@@ -33,22 +33,22 @@ async function startLocationUpdates() {
     device.crashReports.captureError(error);
     return false;
   }
-}
+};
 
 /** Call in the foreground. Calling it again rechecks the permissions. */
-export async function startTracking() {
+export const startTracking = async () => {
   const hasStarted = await startLocationUpdates();
   const alertPermission = await device.alerts.getPermission();
   useTrackingStore.setState({
     isLocationBlocked: !hasStarted,
     areAlertsBlocked: !alertPermission.granted,
   });
-}
+};
 
-export async function stopTracking() {
+export const stopTracking = async () => {
   useTrackingStore.setState(useTrackingStore.getInitialState());
   await device.location.stopUpdates();
   await closeOffer();
-}
+};
 
 addSignOutListener(stopTracking);

@@ -13,7 +13,7 @@ const isSignedIn = (userId) =>
 const getCachedJobs = () => queryClient.getQueryData(ORDER_KEYS.open);
 
 /** Fills an empty query cache from storage, and resolves to the open jobs. */
-export async function restoreJobs(userId) {
+export const restoreJobs = async (userId) => {
   if (!getCachedJobs()) {
     const savedJobs = JSON.parse(
       await device.storage.getItem(getStorageKey(userId)),
@@ -23,20 +23,20 @@ export async function restoreJobs(userId) {
     }
   }
   return getCachedJobs() ?? [];
-}
+};
 
-export async function persistJobs(userId) {
+export const persistJobs = async (userId) => {
   const jobs = getCachedJobs();
   if (jobs && isSignedIn(userId))
     await device.storage.setItem(getStorageKey(userId), JSON.stringify(jobs));
-}
+};
 
 /** Writes `job` to the query cache and to storage. Needs no React tree. */
-export async function saveJob(userId, job) {
+export const saveJob = async (userId, job) => {
   await restoreJobs(userId);
   if (isSignedIn(userId)) storeOrder(job);
   await persistJobs(userId);
-}
+};
 
 addSignOutListener(({ userId }) =>
   device.storage.removeItem(getStorageKey(userId)),

@@ -9,23 +9,20 @@ import { getOrder } from "./orderService.js";
 // whether the socket or a ping's reply reports the end first.
 const watchedJobIds = new Set();
 
-function isEndedByOtherUser(userId, job) {
-  return (
-    job.status === "cancelled" ||
-    job.activity.some(
-      ({ kind, actorUserId }) => kind === "failed" && actorUserId !== userId,
-    )
+const isEndedByOtherUser = (userId, job) =>
+  job.status === "cancelled" ||
+  job.activity.some(
+    ({ kind, actorUserId }) => kind === "failed" && actorUserId !== userId,
   );
-}
 
-export function watchJobs(jobs) {
+export const watchJobs = (jobs) => {
   for (const job of jobs) {
     if (isTrackedStatus(job.status)) watchedJobIds.add(job.id);
   }
-}
+};
 
 /** Rings when the center or the coordinator has ended a job that the rider held. */
-export async function handleJobUpdate(userId, job) {
+export const handleJobUpdate = async (userId, job) => {
   if (isTrackedStatus(job.status)) {
     watchedJobIds.add(job.id);
     return;
@@ -42,10 +39,10 @@ export async function handleJobUpdate(userId, job) {
       : i18n.t("rider:alerts.skipPickup", { name: job.center.name }),
     data: { orderId: job.id },
   });
-}
+};
 
 /** Fetches only the jobs on which the phone and `heldJobIds`, from a ping's reply, disagree. */
-export async function reconcileJobs(userId, heldJobIds) {
+export const reconcileJobs = async (userId, heldJobIds) => {
   watchJobs(await restoreJobs(userId));
   const endedJobIds = [...watchedJobIds].filter(
     (jobId) => !heldJobIds.includes(jobId),
@@ -56,6 +53,6 @@ export async function reconcileJobs(userId, heldJobIds) {
     await saveJob(userId, job);
     await handleJobUpdate(userId, job);
   }
-}
+};
 
 addSignOutListener(() => watchedJobIds.clear());

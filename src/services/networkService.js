@@ -7,19 +7,16 @@ export const NETWORK_KEYS = {
 };
 
 /** With `pin`, each network's `coversCenter` is for that `{lat, lng}`, not for the saved pin. */
-export async function listNetworks(pin) {
+export const listNetworks = async (pin) => {
   const { items } = await apiClient.get("/networks", { params: pin });
   return items;
-}
+};
 
-export function getNetwork(networkId) {
-  return apiClient.get(`/networks/${networkId}`);
-}
+export const getNetwork = (networkId) =>
+  apiClient.get(`/networks/${networkId}`);
 
-export function joinNetwork(networkId) {
-  return apiClient.post(`/networks/${networkId}/join`);
-}
+export const joinNetwork = (networkId) =>
+  apiClient.post(`/networks/${networkId}/join`);
 
-export function canRequestPartnership(network) {
-  return network.status === null || network.status === "rejected";
-}
+export const canRequestPartnership = (network) =>
+  network.status === null || network.status === "rejected";

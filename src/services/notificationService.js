@@ -9,24 +9,22 @@ export const NOTIFICATION_KEYS = {
   unreadCount: ["notifications", "unreadCount"],
 };
 
-export function listNotifications(cursor) {
-  return apiClient.get("/notifications", { params: { cursor } });
-}
+export const listNotifications = (cursor) =>
+  apiClient.get("/notifications", { params: { cursor } });
 
-export async function getUnreadCount() {
+export const getUnreadCount = async () => {
   const { unreadCount } = await apiClient.get("/notifications", {
     params: { limit: 1 },
   });
   return unreadCount;
-}
+};
 
 /** Without `ids`, marks every notification as read. */
-export function markNotificationsRead(ids) {
-  return apiClient.post("/notifications/read", { ids });
-}
+export const markNotificationsRead = (ids) =>
+  apiClient.post("/notifications/read", { ids });
 
 /** The device token is a random id of this installation. */
-export async function registerDeviceToken() {
+export const registerDeviceToken = async () => {
   const token =
     (await device.storage.getItem(INSTALL_ID_KEY)) ?? device.createUuid();
   await device.storage.setItem(INSTALL_ID_KEY, token);
@@ -35,4 +33,4 @@ export async function registerDeviceToken() {
     platform: device.config.platform,
   });
   return token;
-}
+};

@@ -11,11 +11,10 @@ export const ORDER_KEYS = {
   detail: (orderId) => [...DETAIL_KEY_PREFIX, orderId],
 };
 
-function selectLatestRevision(cachedOrder, order) {
-  return cachedOrder?.revision > order.revision ? cachedOrder : order;
-}
+const selectLatestRevision = (cachedOrder, order) =>
+  cachedOrder?.revision > order.revision ? cachedOrder : order;
 
-function mergeOpenOrder(openOrders, order) {
+const mergeOpenOrder = (openOrders, order) => {
   const latestOrder = selectLatestRevision(
     openOrders.find(({ id }) => id === order.id),
     order,
@@ -23,9 +22,9 @@ function mergeOpenOrder(openOrders, order) {
   return [latestOrder, ...openOrders.filter(({ id }) => id !== order.id)]
     .filter(isOpenOrder)
     .sort((first, second) => second.number - first.number);
-}
+};
 
-function replaceHistoryRow(history, order) {
+const replaceHistoryRow = (history, order) => {
   const pages = history.pages.map((page) => ({
     ...page,
     items: page.items.map((row) =>
@@ -33,10 +32,10 @@ function replaceHistoryRow(history, order) {
     ),
   }));
   return { ...history, pages };
-}
+};
 
 /** Writes an order from a mutation reply or an `order.updated` event to each query that holds it. */
-export function storeOrder(order) {
+export const storeOrder = (order) => {
   const detailKey = ORDER_KEYS.detail(order.id);
   if (
     selectLatestRevision(queryClient.getQueryData(detailKey), order) !== order
@@ -58,10 +57,10 @@ export function storeOrder(order) {
     queryKey: ORDER_KEYS.history,
     refetchType: "none",
   });
-}
+};
 
 /** Returns the order's latest row in a cached list. A row has no custody, activity or receipt. */
-export function findListedOrder(orderId) {
+export const findListedOrder = (orderId) => {
   const openOrders = queryClient.getQueryData(ORDER_KEYS.open) ?? [];
   const historyRows = queryClient
     .getQueriesData({ queryKey: ORDER_KEYS.history })
@@ -70,20 +69,20 @@ export function findListedOrder(orderId) {
   return [...openOrders, ...historyRows]
     .filter(({ id }) => id === orderId)
     .reduce(selectLatestRevision, undefined);
-}
+};
 
 /** Fetches an order, keeping a later revision that arrived while the request was in flight. */
-export async function fetchOrder(orderId) {
+export const fetchOrder = async (orderId) => {
   const order = await getOrder(orderId);
   removeSupersededPosition(order);
   return selectLatestRevision(
     queryClient.getQueryData(ORDER_KEYS.detail(orderId)),
     order,
   );
-}
+};
 
 /** Fetches the open orders, then reapplies updates that arrived while the request was in flight. */
-export async function fetchOpenOrders() {
+export const fetchOpenOrders = async () => {
   const requestedAt = Date.now();
   const openOrders = await listOpenOrders();
   openOrders.forEach(removeSupersededPosition);
@@ -96,4 +95,4 @@ export async function fetchOpenOrders() {
       (mergedOrders, [, order]) => mergeOpenOrder(mergedOrders, order),
       openOrders,
     );
-}
+};

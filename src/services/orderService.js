@@ -7,7 +7,7 @@ export const getOrder = (orderId) => apiClient.get(`/orders/${orderId}`);
 export const listOrders = (params) => apiClient.get("/orders", { params });
 
 /** Resolves to every live or unaccounted order, newest first. */
-export async function listOpenOrders() {
+export const listOpenOrders = async () => {
   const orders = [];
   let cursor = null;
   do {
@@ -20,7 +20,7 @@ export async function listOpenOrders() {
     cursor = page.nextCursor;
   } while (cursor);
   return orders;
-}
+};
 
 export const createOrder = (order) => apiClient.post("/orders", order);
 

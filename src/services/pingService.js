@@ -26,32 +26,32 @@ const getAccount = () => useSessionStore.getState().account;
 
 const isOnDuty = () => getAccount()?.rider?.onDuty === true;
 
-function isPingDue() {
+const isPingDue = () => {
   const { lastAttemptAt } = useTrackingStore.getState();
   // The absolute value keeps pings going when the phone's clock is set back.
   return (
     lastAttemptAt === null ||
     Math.abs(Date.now() - lastAttemptAt) >= PING_INTERVAL_MS - PING_TOLERANCE_MS
   );
-}
+};
 
 /** The system can start a process for the task alone, with no language or server clock loaded. */
-async function prepareProcess() {
+const prepareProcess = async () => {
   await restoreLanguage();
   await refreshAccount();
   isProcessPrepared = true;
-}
+};
 
 /** The server reads a fix's age as `sentAt - at`, so both are put on the phone's clock. */
-function createPing(fix) {
+const createPing = (fix) => {
   const now = Date.now();
   return {
     sentAt: new Date(now).toISOString(),
     fixes: [{ ...fix, at: new Date(now - getFixAgeMs(fix)).toISOString() }],
   };
-}
+};
 
-async function sendPing(fix) {
+const sendPing = async (fix) => {
   const account = getAccount();
   const updateOffer = createOfferUpdater();
   const { offer, onDuty, jobIds } = await postPing(createPing(fix));
@@ -71,9 +71,9 @@ async function sendPing(fix) {
     reconcileJobs(account.id, jobIds),
     getScanQueue(account.id).replayEntries(),
   ]);
-}
+};
 
-async function processFixes(fixes) {
+const processFixes = async (fixes) => {
   await restoreSession();
   if (!isOnDuty()) {
     await stopTracking();
@@ -84,18 +84,18 @@ async function processFixes(fixes) {
   useTrackingStore.setState({ lastAttemptAt: Date.now() });
   if (!isProcessPrepared) await prepareProcess();
   await sendPing(latestFix);
-}
+};
 
 /**
  * The location task's handler. It may run with no React tree, and never rejects.
  *
  * @param {import("../device/index.js").LocationFix[]} fixes Oldest first.
  */
-export async function handleLocationFixes(fixes) {
+export const handleLocationFixes = async (fixes) => {
   try {
     await processFixes(fixes);
   } catch (error) {
     // A failed ping is not retried, because the next fix supersedes it.
     if (!(error instanceof ApiError)) device.crashReports.captureError(error);
   }
-}
+};

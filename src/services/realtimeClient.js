@@ -7,15 +7,12 @@ export const MAX_RECONNECT_DELAY_MS = 30 * SECOND_MS;
 const FIRST_RECONNECT_DELAY_MS = 2 * SECOND_MS;
 
 /** Exponential backoff with full jitter, so that phones do not all return to a server at once. */
-export function getReconnectDelay(failureCount) {
-  return (
-    Math.random() *
-    Math.min(
-      FIRST_RECONNECT_DELAY_MS * 2 ** failureCount,
-      MAX_RECONNECT_DELAY_MS,
-    )
+export const getReconnectDelay = (failureCount) =>
+  Math.random() *
+  Math.min(
+    FIRST_RECONNECT_DELAY_MS * 2 ** failureCount,
+    MAX_RECONNECT_DELAY_MS,
   );
-}
 
 /**
  * Keeps one authenticated WebSocket open until `close` is called.
@@ -28,7 +25,7 @@ export function getReconnectDelay(failureCount) {
  * @returns {{checkConnection: () => void, close: () => void}} `checkConnection` skips the current
  *   backoff or heartbeat delay.
  */
-export function connectRealtime({ token, onMessage, onDisconnect }) {
+export const connectRealtime = ({ token, onMessage, onDisconnect }) => {
   const url = `${device.config.apiUrl.replace(/^http/, "ws")}/api/realtime`;
   let socket = null;
   let isReady = false;
@@ -36,31 +33,31 @@ export function connectRealtime({ token, onMessage, onDisconnect }) {
   // One timer serves the reconnect delay, the heartbeat and the response timeout in turn.
   let timer;
 
-  function restartTimer(callback, delayMs) {
+  const restartTimer = (callback, delayMs) => {
     clearTimeout(timer);
     timer = setTimeout(callback, delayMs);
-  }
+  };
 
-  function sendHeartbeat() {
+  const sendHeartbeat = () => {
     restartTimer(handleDisconnect, RESPONSE_TIMEOUT_MS);
     socket.send(JSON.stringify({ type: "ping" }));
-  }
+  };
 
-  function handleMessage(event) {
+  const handleMessage = (event) => {
     isReady = true;
     failureCount = 0;
     restartTimer(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
     onMessage(JSON.parse(event.data));
-  }
+  };
 
-  function handleDisconnect() {
+  const handleDisconnect = () => {
     closeSocket();
     restartTimer(openSocket, getReconnectDelay(failureCount));
     failureCount += 1;
     onDisconnect();
-  }
+  };
 
-  function openSocket() {
+  const openSocket = () => {
     restartTimer(handleDisconnect, RESPONSE_TIMEOUT_MS);
     socket = device.realtime.openSocket(url);
     socket.onopen = () => socket.send(JSON.stringify({ type: "auth", token }));
@@ -68,9 +65,9 @@ export function connectRealtime({ token, onMessage, onDisconnect }) {
     socket.onclose = handleDisconnect;
     // A close event follows every error event.
     socket.onerror = () => {};
-  }
+  };
 
-  function closeSocket() {
+  const closeSocket = () => {
     clearTimeout(timer);
     if (!socket) return;
     // A dead peer never completes the closing handshake, so nothing waits for the close event.
@@ -80,13 +77,13 @@ export function connectRealtime({ token, onMessage, onDisconnect }) {
     socket.close();
     socket = null;
     isReady = false;
-  }
+  };
 
-  function checkConnection() {
+  const checkConnection = () => {
     if (!socket) openSocket();
     else if (isReady) sendHeartbeat();
-  }
+  };
 
   openSocket();
   return { checkConnection, close: closeSocket };
-}
+};

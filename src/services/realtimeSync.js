@@ -18,22 +18,22 @@ const CACHE_UPDATERS = {
   },
 };
 
-function handleMessage(message) {
+const handleMessage = (message) => {
   reportServerReachable();
   CACHE_UPDATERS[message.type]?.(message.data);
   emitRealtimeEvent(message);
-}
+};
 
 // One request tells a revoked token (401 signs out) from an outage (the banner) from a mere drop.
-function probeServer() {
+const probeServer = () => {
   queryClient.invalidateQueries(
     { queryKey: ACCOUNT_KEY },
     { cancelRefetch: false },
   );
-}
+};
 
 /** Keeps the caches current for the session of `token`. Returns the function that stops it. */
-export function startRealtimeSync(token) {
+export const startRealtimeSync = (token) => {
   const connection = connectRealtime({
     token,
     onMessage: handleMessage,
@@ -49,4 +49,4 @@ export function startRealtimeSync(token) {
     unsubscribeOnline();
     connection.close();
   };
-}
+};

@@ -5,7 +5,7 @@ import { apiClient } from "./apiClient.js";
 export const getReport = (period, date) =>
   apiClient.get("/reports", { params: { period, date } });
 
-export async function shareReportCsv(period, date) {
+export const shareReportCsv = async (period, date) => {
   // Decoding the body as text would strip the BOM that a spreadsheet needs to read Sinhala and Tamil.
   const csvBuffer = await apiClient.get("/reports/export", {
     params: { period, date },
@@ -16,4 +16,4 @@ export async function shareReportCsv(period, date) {
     mimeType: "text/csv",
     content: new Uint8Array(csvBuffer),
   });
-}
+};

@@ -15,14 +15,14 @@ export const declineOffer = (offerId) =>
 export const getRiderStats = () => apiClient.get("/rider/stats");
 
 /** Rejects unsent unless `userId` is signed in. `sentAt` lets the server measure the clock error. */
-export function postQueueEntry(
+export const postQueueEntry = (
   userId,
   { requestId, orderId, action, payload },
-) {
+) => {
   const path = `/orders/${orderId}/${action === "failure" ? "fail" : "scans"}`;
   return apiClient.post(
     path,
     { ...payload, requestId, sentAt: new Date().toISOString() },
     { asUserId: userId },
   );
-}
+};

@@ -30,7 +30,12 @@ const isRefusal = ({ status, code }) =>
  * @param {(entry: QueueEntry) => Promise<void>} options.sendEntry Rejects with an ApiError.
  * @param {(entry: QueueEntry, error: Error) => Promise<void>} options.onRefusal
  */
-export function createScanQueue({ storage, storageKey, sendEntry, onRefusal }) {
+export const createScanQueue = ({
+  storage,
+  storageKey,
+  sendEntry,
+  onRefusal,
+}) => {
   const store = createStore(() => ({ entries: [] }));
   let lastUpdate = Promise.resolve();
   let lastReplay = Promise.resolve();
@@ -39,7 +44,7 @@ export function createScanQueue({ storage, storageKey, sendEntry, onRefusal }) {
 
   // Updates run one at a time, so that none overwrites another. The store changes after the write,
   // so that the screens show only what would survive a restart.
-  function updateEntries(transform) {
+  const updateEntries = (transform) => {
     const update = lastUpdate.then(async () => {
       const savedEntries = JSON.parse(await storage.getItem(storageKey)) ?? [];
       const entries = transform(savedEntries);
@@ -50,7 +55,7 @@ export function createScanQueue({ storage, storageKey, sendEntry, onRefusal }) {
     });
     lastUpdate = Promise.allSettled([update]);
     return update;
-  }
+  };
 
   const loadEntries = () => updateEntries((entries) => entries);
 
@@ -69,7 +74,7 @@ export function createScanQueue({ storage, storageKey, sendEntry, onRefusal }) {
     );
 
   /** Resolves to false when `entry` must be sent again. */
-  async function settleEntry(entry) {
+  const settleEntry = async (entry) => {
     try {
       await sendEntry(entry);
     } catch (error) {
@@ -82,20 +87,20 @@ export function createScanQueue({ storage, storageKey, sendEntry, onRefusal }) {
     }
     await removeEntry(entry.requestId);
     return true;
-  }
+  };
 
   /** Resolves to false when any entry must be sent again. */
-  async function settleEntries() {
+  const settleEntries = async () => {
     const blockedOrderIds = new Set();
     for (const entry of await loadEntries()) {
       if (entry.refusal || blockedOrderIds.has(entry.orderId)) continue;
       if (!(await settleEntry(entry))) blockedOrderIds.add(entry.orderId);
     }
     return blockedOrderIds.size === 0;
-  }
+  };
 
   /** Sends every unsent entry, after any replay in progress. Never rejects. */
-  function replayEntries() {
+  const replayEntries = () => {
     if (isReplayWaiting) return lastReplay;
     isReplayWaiting = true;
     lastReplay = lastReplay.then(async () => {
@@ -106,13 +111,13 @@ export function createScanQueue({ storage, storageKey, sendEntry, onRefusal }) {
       if (!isSettled) retryTimer = setTimeout(replayEntries, RETRY_DELAY_MS);
     });
     return lastReplay;
-  }
+  };
 
   /** Resolves once `entry` is in storage, without waiting for the server. */
-  async function addEntry(entry) {
+  const addEntry = async (entry) => {
     await updateEntries((entries) => [...entries, entry]);
     replayEntries();
-  }
+  };
 
   return { store, loadEntries, addEntry, removeEntry, replayEntries };
-}
+};

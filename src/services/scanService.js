@@ -14,10 +14,10 @@ const queueByUserId = new Map();
 const getStorageKey = (userId) => `scanQueue:${userId}`;
 
 // The rider saw this entry succeed and may have pocketed the phone since.
-async function announceRefusal(
+const announceRefusal = async (
   { requestId, orderId, orderNumber, action },
   error,
-) {
+) => {
   queryClient.invalidateQueries({ queryKey: ORDER_KEYS.open });
   await device.alerts.showNotification({
     id: requestId,
@@ -25,10 +25,10 @@ async function announceRefusal(
     body: error.message,
     data: { orderId },
   });
-}
+};
 
 /** Each user has a queue of their own, which outlives their session. */
-export function getScanQueue(userId) {
+export const getScanQueue = (userId) => {
   if (!queueByUserId.has(userId)) {
     const queue = createScanQueue({
       storage: device.storage,
@@ -41,23 +41,22 @@ export function getScanQueue(userId) {
     queueByUserId.set(userId, queue);
   }
   return queueByUserId.get(userId);
-}
+};
 
-function enqueueAction(userId, job, fields) {
-  return getScanQueue(userId).addEntry({
+const enqueueAction = (userId, job, fields) =>
+  getScanQueue(userId).addEntry({
     requestId: device.createUuid(),
     orderId: job.id,
     orderNumber: job.number,
     ...fields,
   });
-}
 
 /**
  * Checks a scan on the phone and queues it. Rejects when it could not be saved.
  *
  * @returns {Promise<{code: string, details?: object} | null>} The refusal, or null for a valid scan.
  */
-export async function recordScan(userId, job, { step, code, typed }) {
+export const recordScan = async (userId, job, { step, code, typed }) => {
   const at = new Date().toISOString();
   // A wrong code is refused at once, with no wait for a fix.
   const position = matchesBatchCheck(code, job.batchCheck)
@@ -71,17 +70,17 @@ export async function recordScan(userId, job, { step, code, typed }) {
     isAuditOnly: refusal !== null,
   });
   return refusal;
-}
+};
 
 /** Queues a failure report. Rejects when it could not be saved. */
-export async function recordFailure(userId, job, reason) {
+export const recordFailure = async (userId, job, reason) => {
   const at = new Date().toISOString();
   const position = await getActionPosition();
   await enqueueAction(userId, job, {
     action: "failure",
     payload: { reason, at, ...position },
   });
-}
+};
 
 addSignOutListener(async ({ userId, reason }) => {
   if (reason === "deleted")

@@ -12,26 +12,26 @@ export const useConnectivityStore = create(() => ({
  *
  * @param {import("../device/index.js").NetworkState} networkState
  */
-export function reportNetworkState({ isConnected }) {
+export const reportNetworkState = ({ isConnected }) => {
   const hasNetwork = isConnected !== false;
   if (hasNetwork === useConnectivityStore.getState().hasNetwork) return;
   useConnectivityStore.setState({
     hasNetwork,
     status: hasNetwork ? "online" : "offline",
   });
-}
+};
 
-function setStatus(status) {
+const setStatus = (status) => {
   if (status !== useConnectivityStore.getState().status)
     useConnectivityStore.setState({ status });
-}
+};
 
-export function reportServerReachable() {
+export const reportServerReachable = () => {
   setStatus("online");
-}
+};
 
-export function reportServerUnreachable() {
+export const reportServerUnreachable = () => {
   setStatus(
     useConnectivityStore.getState().hasNetwork ? "unreachable" : "offline",
   );
-}
+};

@@ -14,26 +14,26 @@ const reportStorageError = (error) => device.crashReports.captureError(error);
 
 export const getDraft = () => useDraftStore.getState().draft;
 
-export async function saveDraft(draft) {
+export const saveDraft = async (draft) => {
   useDraftStore.setState({ draft });
   await device.storage
     .setItem(DRAFT_KEY, JSON.stringify({ userId: getUserId(), draft }))
     .catch(reportStorageError);
-}
+};
 
-export async function clearDraft() {
+export const clearDraft = async () => {
   useDraftStore.setState({ draft: null });
   await device.storage.removeItem(DRAFT_KEY).catch(reportStorageError);
-}
+};
 
 /** Ignores another user's draft, which remains when a session is lost without a sign-out. */
-export async function restoreDraft() {
+export const restoreDraft = async () => {
   const stored = await device.storage
     .getItem(DRAFT_KEY)
     .then(JSON.parse)
     .catch(reportStorageError);
   if (stored && stored.userId === getUserId())
     useDraftStore.setState({ draft: stored.draft });
-}
+};
 
 addSignOutListener(clearDraft);

@@ -12,7 +12,7 @@ const closedOfferIds = new Set();
 
 const getCurrentOfferId = () => useOfferStore.getState().offer?.id;
 
-async function announceOffer(offer) {
+const announceOffer = async (offer) => {
   await device.alerts.showNotification({
     id: offer.id,
     title:
@@ -27,34 +27,34 @@ async function announceOffer(offer) {
   });
   // Vibrates also when notifications are denied.
   await device.alerts.playHaptic("warning");
-}
+};
 
 /** Shows `offer` and rings. For the offer already shown, only corrects the countdown. */
-export async function openOffer(offer) {
+export const openOffer = async (offer) => {
   if (closedOfferIds.has(offer.id)) return;
   const isNew = offer.id !== getCurrentOfferId();
   useOfferStore.setState({
     offer: { ...offer, expiresAt: Date.now() + offer.secondsLeft * SECOND_MS },
   });
   if (isNew) await announceOffer(offer);
-}
+};
 
-export async function closeOffer(offerId = getCurrentOfferId()) {
+export const closeOffer = async (offerId = getCurrentOfferId()) => {
   if (!offerId) return;
   closedOfferIds.add(offerId);
   if (offerId === getCurrentOfferId()) useOfferStore.setState({ offer: null });
   await device.alerts.dismissNotification(offerId);
-}
+};
 
 /**
  * Call before a request whose reply carries the live offer or null, and pass that to the result.
  * A null closes only the offer shown now, not one that the socket delivers before the reply.
  */
-export function createOfferUpdater() {
+export const createOfferUpdater = () => {
   const offerIdAtRequest = getCurrentOfferId();
   return async function updateOffer(offer) {
     if (offerIdAtRequest && offerIdAtRequest !== offer?.id)
       await closeOffer(offerIdAtRequest);
     if (offer) await openOffer(offer);
   };
-}
+};

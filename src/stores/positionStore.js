@@ -9,20 +9,19 @@ import { addSignOutListener } from "./sessionStore.js";
 export const usePositionStore = create(() => ({}));
 
 // A null `otherTime` is the epoch, which no time precedes.
-function isBefore(time, otherTime = null) {
-  return new Date(time) < new Date(otherTime);
-}
+const isBefore = (time, otherTime = null) =>
+  new Date(time) < new Date(otherTime);
 
-export function storePosition(position) {
+export const storePosition = (position) => {
   const previous = usePositionStore.getState()[position.orderId];
   if (isBefore(position.at, previous?.at)) return;
   // Only some events carry an estimate; the others keep the previous one.
   const estimate = position.estimate ?? previous?.estimate;
   usePositionStore.setState({ [position.orderId]: { ...position, estimate } });
-}
+};
 
 /** Removes the stored position of `order` unless it is later than the fix that `order` carries. */
-export function removeSupersededPosition(order) {
+export const removeSupersededPosition = (order) => {
   const { [order.id]: position, ...otherPositions } =
     usePositionStore.getState();
   if (!position) return;
@@ -30,9 +29,9 @@ export function removeSupersededPosition(order) {
     isTrackedStatus(order.status) &&
     isBefore(order.rider.lastFixAt, position.at);
   if (!isLatest) usePositionStore.setState(otherPositions, true);
-}
+};
 
-export function mergePosition(order, position) {
+export const mergePosition = (order, position) => {
   if (
     !position ||
     !isTrackedStatus(order.status) ||
@@ -50,6 +49,6 @@ export function mergePosition(order, position) {
       lastFixAt: position.at,
     },
   };
-}
+};
 
 addSignOutListener(() => usePositionStore.setState({}, true));

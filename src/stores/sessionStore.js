@@ -17,32 +17,32 @@ const signOutListeners = new Set();
 let restoration;
 
 // A failed read leaves the user signed out, and a failed write leaves the session in memory.
-function reportStorageError(error) {
+const reportStorageError = (error) => {
   device.crashReports.captureError(error);
-}
+};
 
-async function loadStoredSession() {
+const loadStoredSession = async () => {
   const token = await device.tokenStore.getToken();
   if (!token) return;
   const account = JSON.parse(await device.storage.getItem(ACCOUNT_STORAGE_KEY));
   useSessionStore.setState({ token, account });
-}
+};
 
 /** Loads the stored session on the first call. Never rejects. */
-export function restoreSession() {
+export const restoreSession = () => {
   restoration ??= loadStoredSession().catch(reportStorageError);
   return restoration;
-}
+};
 
-export async function startSession(token) {
+export const startSession = async (token) => {
   // Removed first, so that a previous user's account is never stored beside this token.
   await device.storage.removeItem(ACCOUNT_STORAGE_KEY);
   await device.tokenStore.setToken(token).catch(reportStorageError);
   useSessionStore.setState({ token, account: null, endReason: null });
-}
+};
 
 /** Merges `changes` into the account. A reply that arrives after sign-out is ignored. */
-export async function updateAccount(changes) {
+export const updateAccount = async (changes) => {
   const session = useSessionStore.getState();
   if (!session.token) return;
   const account = { ...session.account, ...changes };
@@ -50,9 +50,9 @@ export async function updateAccount(changes) {
   await device.storage
     .setItem(ACCOUNT_STORAGE_KEY, JSON.stringify(account))
     .catch(reportStorageError);
-}
+};
 
-export async function endSession(reason) {
+export const endSession = async (reason) => {
   const { token, account } = useSessionStore.getState();
   if (!token) return;
   useSessionStore.setState({ token: null, account: null, endReason: reason });
@@ -63,12 +63,12 @@ export async function endSession(reason) {
       listener({ userId: account?.id, reason }),
     ),
   ]).catch(reportStorageError);
-}
+};
 
 /** Calls `listener({userId, reason})` when a session ends. Returns the unsubscribe function. */
-export function addSignOutListener(listener) {
+export const addSignOutListener = (listener) => {
   signOutListeners.add(listener);
   return () => {
     signOutListeners.delete(listener);
   };
-}
+};

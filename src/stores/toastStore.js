@@ -4,18 +4,18 @@ import { addSignOutListener } from "./sessionStore.js";
 export const useToastStore = create(() => ({ toast: null }));
 
 /** Replaces the current toast. The defaults suit a confirmation. */
-export function showToast({
+export const showToast = ({
   title,
   message,
   icon = "checkmark",
   tone = "green",
   onPress,
-}) {
+}) => {
   useToastStore.setState({ toast: { title, message, icon, tone, onPress } });
-}
+};
 
-export function hideToast() {
+export const hideToast = () => {
   useToastStore.setState({ toast: null });
-}
+};
 
 addSignOutListener(hideToast);

@@ -1,8 +1,8 @@
 import { getDistanceMeters } from "@labpalam/rules";
 
 /** Returns the hospitals of the approved `networks`, nearest to `center` first. */
-export function listApprovedHospitals(networks, center) {
-  return networks
+export const listApprovedHospitals = (networks, center) =>
+  networks
     .filter((network) => network.status === "approved")
     .flatMap((network) =>
       network.hospitals.map((hospital) => ({
@@ -12,10 +12,9 @@ export function listApprovedHospitals(networks, center) {
       })),
     )
     .sort((first, second) => first.distanceMeters - second.distanceMeters);
-}
 
 /** Returns the only hospital, else that of `lastOrder` while it is still approved, else undefined. */
-export function findDefaultHospital(hospitals, lastOrder) {
+export const findDefaultHospital = (hospitals, lastOrder) => {
   if (hospitals.length === 1) return hospitals[0];
   return hospitals.find((hospital) => hospital.id === lastOrder?.hospitalId);
-}
+};

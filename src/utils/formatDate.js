@@ -12,50 +12,41 @@ import { getServerNow } from "../services/serverClock.js";
 
 const CALENDAR_DATE = /^\d{4}-\d{2}-\d{2}$/;
 
-function parseTime(time) {
-  return CALENDAR_DATE.test(time)
-    ? parseColomboDate(time)
-    : toColomboTime(time);
-}
+const parseTime = (time) =>
+  CALENDAR_DATE.test(time) ? parseColomboDate(time) : toColomboTime(time);
 
-function getDateParts(time) {
+const getDateParts = (time) => {
   const date = parseTime(time);
   return {
     day: date.date(),
     month: i18n.t(`common:dates.shortMonths.${date.month()}`),
     year: date.year(),
   };
-}
+};
 
-export function formatTime(time) {
-  return parseTime(time).format("HH:mm");
-}
+export const formatTime = (time) => parseTime(time).format("HH:mm");
 
-export function formatShortDate(time) {
-  return i18n.t("common:dates.shortDate", getDateParts(time));
-}
+export const formatShortDate = (time) =>
+  i18n.t("common:dates.shortDate", getDateParts(time));
 
-export function formatDate(time) {
-  return i18n.t("common:dates.date", getDateParts(time));
-}
+export const formatDate = (time) =>
+  i18n.t("common:dates.date", getDateParts(time));
 
-export function formatDateTime(time) {
-  return `${formatDate(time)}, ${formatTime(time)}`;
-}
+export const formatDateTime = (time) =>
+  `${formatDate(time)}, ${formatTime(time)}`;
 
-export function formatMonth(time) {
+export const formatMonth = (time) => {
   const date = parseTime(time);
   return i18n.t("common:dates.month", {
     month: i18n.t(`common:dates.months.${date.month()}`),
     year: date.year(),
   });
-}
+};
 
-export function formatWeekday(time) {
-  return i18n.t(`common:dates.weekdays.${parseTime(time).day()}`);
-}
+export const formatWeekday = (time) =>
+  i18n.t(`common:dates.weekdays.${parseTime(time).day()}`);
 
-function formatRecentDate(time) {
+const formatRecentDate = (time) => {
   const now = getServerNow();
   const date = toColomboDate(time);
   if (date === toColomboDate(now)) return i18n.t("common:dates.today");
@@ -64,8 +55,7 @@ function formatRecentDate(time) {
   return parseTime(time).year() === parseTime(now).year()
     ? formatShortDate(time)
     : formatDate(time);
-}
+};
 
-export function formatRecentTime(time) {
-  return `${formatRecentDate(time)}, ${formatTime(time)}`;
-}
+export const formatRecentTime = (time) =>
+  `${formatRecentDate(time)}, ${formatTime(time)}`;

@@ -7,7 +7,7 @@ export const formatEntryKind = ({ kind }) =>
   i18n.t(`orders:ledger.kinds.${kind}`);
 
 /** Returns the reason, note and scan marks of a custody or activity entry, or "" when it has none. */
-export function formatEntryDetails({ kind, details }) {
+export const formatEntryDetails = ({ kind, details }) => {
   // A refusal's `reason` is an error code; any other `reason` is text that a person typed.
   const explanation =
     kind === "scan_refused"
@@ -19,4 +19,4 @@ export function formatEntryDetails({ kind, details }) {
     i18n.t(`orders:ledger.marks.${mark}`),
   );
   return [explanation, ...marks].filter(Boolean).join(" · ");
-}
+};

@@ -1,10 +1,8 @@
 const SRI_LANKAN_NUMBER = /^\+94(\d{2})(\d{3})(\d{4})$/;
 
 /** Formats a Sri Lankan E.164 number as "077 123 4567", and returns other text unchanged. */
-export function formatPhone(phone) {
-  return phone.replace(SRI_LANKAN_NUMBER, "0$1 $2 $3");
-}
+export const formatPhone = (phone) =>
+  phone.replace(SRI_LANKAN_NUMBER, "0$1 $2 $3");
 
-export function formatLogin(account) {
-  return account.email ?? formatPhone(account.phone);
-}
+export const formatLogin = (account) =>
+  account.email ?? formatPhone(account.phone);

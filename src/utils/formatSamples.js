@@ -6,7 +6,7 @@ export const formatSampleName = (line) =>
     : i18n.t(`orders:sampleTypes.${line.type}`);
 
 /** Returns text such as "Blood × 2, Tissue × 1". Lines with the same name are summed. */
-export function formatSampleSummary(lines) {
+export const formatSampleSummary = (lines) => {
   const quantityByName = new Map();
   for (const line of lines) {
     const name = formatSampleName(line);
@@ -16,4 +16,4 @@ export function formatSampleSummary(lines) {
     quantityByName,
     ([name, quantity]) => `${name}\u00a0×\u00a0${quantity}`,
   ).join(", ");
-}
+};

@@ -9,7 +9,7 @@ const STEP_TIME_FIELDS = {
  * Returns `{status, at}` for each step of `order`; `at` is null for a step still to come.
  * A cancelled or failed order ends with that status in place of the steps it never reached.
  */
-export function getTimelineSteps(order) {
+export const getTimelineSteps = (order) => {
   const steps = Object.entries(STEP_TIME_FIELDS).map(([status, field]) => ({
     status,
     at: order[field],
@@ -19,7 +19,7 @@ export function getTimelineSteps(order) {
     ...steps.filter((step) => step.at),
     { status: order.status, at: order.closedAt },
   ];
-}
+};
 
 export const isAwaitingPickup = ({ status }) =>
   status === "requested" || status === "assigned";

@@ -16,9 +16,9 @@ export const shiftPeriod = (period, date, offset) =>
     parseColomboDate(getPeriodStart(period, date)).add(offset, period),
   );
 
-export function formatPeriod(period, date) {
+export const formatPeriod = (period, date) => {
   if (period === "day") return `${formatWeekday(date)}, ${formatDate(date)}`;
   if (period === "month") return formatMonth(date);
   const { startAt, endAt } = getPeriodRange(period, date);
   return `${formatDate(startAt)} – ${formatDate(endAt - 1)}`;
-}
+};

@@ -1,7 +1,7 @@
 import { isTrackedStatus } from "@labpalam/rules";
 
 /** `destination` is the job's center or hospital: `{name, address, lat, lng}`. */
-export function createStop(job, step) {
+export const createStop = (job, step) => {
   const isPickup = step === "pickup";
   return {
     id: `${job.id}:${step}`,
@@ -10,13 +10,13 @@ export function createStop(job, step) {
     destination: isPickup ? job.center : job.hospital,
     expectedAt: isPickup ? job.expectedPickupAt : job.expectedDeliveryAt,
   };
-}
+};
 
-function listRemainingStops(job) {
+const listRemainingStops = (job) => {
   const steps =
     job.status === "assigned" ? ["pickup", "delivery"] : ["delivery"];
   return steps.map((step) => createStop(job, step));
-}
+};
 
 const getSortTime = (stop) =>
   stop.expectedAt === null
@@ -24,9 +24,8 @@ const getSortTime = (stop) =>
     : Date.parse(stop.expectedAt);
 
 /** The server's planner sets the order through the expected times. Unplanned stops go last. */
-export function listRunStops(jobs) {
-  return jobs
+export const listRunStops = (jobs) =>
+  jobs
     .filter((job) => isTrackedStatus(job.status))
     .flatMap(listRemainingStops)
     .sort((first, second) => getSortTime(first) - getSortTime(second));
-}

@@ -4,7 +4,7 @@ import { i18n } from "../services/i18n.js";
 const hasBarcode = (order, barcode) =>
   order.lines.some((line) => line.barcodes.includes(barcode));
 
-function getRefusal(barcode, { draft, lineIndex, openOrders }) {
+const getRefusal = (barcode, { draft, lineIndex, openOrders }) => {
   if (hasBarcode(draft, barcode))
     return i18n.t("validation:barcodeRepeated", { barcode });
   const liveOrder = openOrders.find(
@@ -18,9 +18,9 @@ function getRefusal(barcode, { draft, lineIndex, openOrders }) {
   if (draft.lines[lineIndex].barcodes.length >= LIMITS.maxQuantity)
     return i18n.t("orders:tubes.lineFull", LIMITS);
   return null;
-}
+};
 
-function appendBarcode(line, barcode) {
+const appendBarcode = (line, barcode) => {
   const barcodes = [...line.barcodes, barcode];
   const enteredQuantity = Number.isInteger(line.quantity) ? line.quantity : 0;
   return {
@@ -28,14 +28,14 @@ function appendBarcode(line, barcode) {
     barcodes,
     quantity: Math.max(enteredQuantity, barcodes.length),
   };
-}
+};
 
 /**
  * Adds the tube `code` to line `lineIndex` of `draft`, raising the line's quantity to match.
  *
  * @returns {{draft: object, barcode: string} | {refusal: string}} `refusal` is text for the user.
  */
-export function addTube(code, { draft, lineIndex, openOrders }) {
+export const addTube = (code, { draft, lineIndex, openOrders }) => {
   const { data: barcode, error } = barcodeSchema.safeParse(code);
   if (error)
     return { refusal: i18n.t(`validation:${error.issues[0].message}`, LIMITS) };
@@ -47,4 +47,4 @@ export function addTube(code, { draft, lineIndex, openOrders }) {
     index === lineIndex ? appendBarcode(line, barcode) : line,
   );
   return { draft: { ...draft, lines }, barcode };
-}
+};

@@ -9,7 +9,7 @@ const getOrderSignature = ({ hospitalId, priority, lines }) =>
  * Groups `orders` (newest first) by hospital, priority and sample types, ignoring quantities.
  * Returns the newest order of each group, most frequent group first, then most recent.
  */
-export function rankUsualOrders(orders) {
+export const rankUsualOrders = (orders) => {
   const groups = new Map();
   for (const order of orders) {
     const signature = getOrderSignature(order);
@@ -24,4 +24,4 @@ export function rankUsualOrders(orders) {
         first.recencyRank - second.recencyRank,
     )
     .map((group) => group.order);
-}
+};

@@ -23,22 +23,20 @@ import { CENTER_DETAILS } from "../support/testData.js";
 import { startTestServer } from "../support/testServer.js";
 import { createCenter, signIn } from "../support/testUsers.js";
 
-async function startSignedInApp(t, serverOptions) {
+const startSignedInApp = async (t, serverOptions) => {
   const server = await startTestServer(t, serverOptions);
   const center = await createCenter(server);
   installNodeDevice(server);
   return { server, center, account: await startAppSession(t, center) };
-}
+};
 
 /** Server options that answer GET /api/faulty with `handleRequest`. */
-function createFaultyRoute(handleRequest) {
-  return {
-    middleware: [
-      (request, response, next) =>
-        request.path === "/api/faulty" ? handleRequest(response) : next(),
-    ],
-  };
-}
+const createFaultyRoute = (handleRequest) => ({
+  middleware: [
+    (request, response, next) =>
+      request.path === "/api/faulty" ? handleRequest(response) : next(),
+  ],
+});
 
 const getConnectivityStatus = () => useConnectivityStore.getState().status;
 

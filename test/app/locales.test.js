@@ -14,9 +14,8 @@ const SCRIPTS = { si: "Sinhala", ta: "Tamil" };
 const englishTexts = loadTexts("en");
 const englishKeys = [...englishTexts.keys()];
 
-function listPlaceholders(text) {
-  return [...new Set(text.match(/\{\{.*?\}\}/g))].sort().join();
-}
+const listPlaceholders = (text) =>
+  [...new Set(text.match(/\{\{.*?\}\}/g))].sort().join();
 
 for (const language of LANGUAGES.filter((code) => code !== "en")) {
   const texts = loadTexts(language);

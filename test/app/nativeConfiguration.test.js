@@ -5,7 +5,7 @@ import { promisify } from "node:util";
 import { EXPO_ENVIRONMENT } from "../../dev/runExpo.js";
 
 /** Runs every config plugin, as a native build does, and returns the files that they would write. */
-async function introspectConfiguration(settings) {
+const introspectConfiguration = async (settings) => {
   const { stdout } = await promisify(execFile)(
     "npx",
     ["expo", "config", "--type", "introspect", "--json"],
@@ -25,7 +25,7 @@ async function introspectConfiguration(settings) {
     manifest: android.manifest.manifest,
     infoPlist: ios.infoPlist,
   };
-}
+};
 
 const { extra, manifest, infoPlist } = await introspectConfiguration({
   API_URL: "https://labpalam.example.lk/",

@@ -9,13 +9,13 @@ import {
 import { startRiderDevice } from "../support/riderDevice.js";
 import { startScenario } from "../support/testServer.js";
 
-async function createServerOffer(t) {
+const createServerOffer = async (t) => {
   const scenario = await startScenario(t);
   await startRiderDevice(t, scenario);
   t.after(() => closeOffer());
   await scenario.center.createOrder();
   return scenario.rider.getOffer();
-}
+};
 
 test("a reply with no offer closes the offer shown before the request", async (t) => {
   await openOffer(await createServerOffer(t));

@@ -18,7 +18,7 @@ import { installNodeDevice, startAppSession } from "../support/appDevice.js";
 import { createAssignedOrder } from "../support/testOrders.js";
 import { startScenario } from "../support/testServer.js";
 
-async function startWithAssignedOrder(t) {
+const startWithAssignedOrder = async (t) => {
   const scenario = await startScenario(t);
   const order = await createAssignedOrder(scenario);
   installNodeDevice(scenario.server);
@@ -34,7 +34,7 @@ async function startWithAssignedOrder(t) {
     ...overrides,
   });
   return { order, createPosition };
-}
+};
 
 const createNextRevision = (order, changes) => ({
   ...order,

@@ -16,14 +16,14 @@ import { installNodeDevice, startAppSession } from "../support/appDevice.js";
 import { startScenario } from "../support/testServer.js";
 import { createCenter } from "../support/testUsers.js";
 
-async function startWithStoredDraft(t) {
+const startWithStoredDraft = async (t) => {
   const { server, center } = await startScenario(t);
   installNodeDevice(server);
   await startAppSession(t, center);
   await saveDraft({ pickupNote: "Side door" });
   assert.match(await device.storage.getItem("orderDraft"), /Side door/);
   return server;
-}
+};
 
 const addToFirstLine = (code, lines, openOrders = []) =>
   addTube(code, { draft: { lines }, lineIndex: 0, openOrders });

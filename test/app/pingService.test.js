@@ -10,18 +10,18 @@ import { CENTER_POINT, moveNorth } from "../support/testData.js";
 import { createAssignedOrder } from "../support/testOrders.js";
 import { startScenario } from "../support/testServer.js";
 
-async function startFixture(t, deviceOptions) {
+const startFixture = async (t, deviceOptions) => {
   const scenario = await startScenario(t);
   const phone = await startRiderDevice(t, scenario, deviceOptions);
-  async function reportFixAfter(durationMs, overrides) {
+  const reportFixAfter = async (durationMs, overrides) => {
     await phone.advanceTime(durationMs);
     await handleLocationFixes([createFix(overrides)]);
-  }
+  };
   const getServerRider = async () => (await scenario.rider.get("/me")).rider;
   // The scenario sent one ping of its own.
   const countPings = () => countRows(scenario.server, "locationPings") - 1;
   return { ...scenario, ...phone, reportFixAfter, getServerRider, countPings };
-}
+};
 
 test("60 fixes in a minute give 6 pings", async (t) => {
   const { reportFixAfter, countPings } = await startFixture(t);

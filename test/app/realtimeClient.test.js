@@ -15,15 +15,15 @@ import { createCenter } from "../support/testUsers.js";
 
 const FIRST_RECONNECT_WINDOW_MS = 2000;
 
-async function startRealtimeScenario(t) {
+const startRealtimeScenario = async (t) => {
   const server = await startTestServer(t);
   const center = await createCenter(server);
   t.mock.timers.enable({ apis: ["setTimeout"] });
   return { server, center, ...installNodeDevice(server) };
-}
+};
 
 /** `waitForEvent` takes a message type or "disconnect", and resolves to `[data]`. */
-function connectClient(t, token) {
+const connectClient = (t, token) => {
   const emitter = new EventEmitter();
   const connection = connectRealtime({
     token,
@@ -32,20 +32,20 @@ function connectClient(t, token) {
   });
   t.after(connection.close);
   return { ...connection, waitForEvent: (type) => once(emitter, type) };
-}
+};
 
-async function connectReadyClient(t, token) {
+const connectReadyClient = async (t, token) => {
   const client = connectClient(t, token);
   await client.waitForEvent("ready");
   return client;
-}
+};
 
-async function restartServer(server, clients) {
+const restartServer = async (server, clients) => {
   await Promise.all([
     ...clients.map((client) => client.waitForEvent("disconnect")),
     server.restart(),
   ]);
-}
+};
 
 test("the client authenticates and receives its user's events", async (t) => {
   const { center } = await startRealtimeScenario(t);

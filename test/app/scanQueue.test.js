@@ -18,10 +18,10 @@ const createEntry = (orderId, action, overrides) => ({
 });
 
 /** `respond(entry)` plays the server: it throws an error, or returns to accept the entry. */
-function createFixture({
+const createFixture = ({
   respond = () => {},
   storage = createMemoryStorage(),
-} = {}) {
+} = {}) => {
   const sentIds = [];
   const refusedIds = [];
   const queue = createScanQueue({
@@ -35,13 +35,13 @@ function createFixture({
   });
   const getEntries = () => queue.store.getState().entries;
   return { queue, storage, sentIds, refusedIds, getEntries };
-}
+};
 
-async function createStorageWithEntries(entries) {
+const createStorageWithEntries = async (entries) => {
   const storage = createMemoryStorage();
   await storage.setItem("queue", JSON.stringify(entries));
   return storage;
-}
+};
 
 beforeEach((t) => t.mock.timers.enable({ apis: ["setTimeout"] }));
 

@@ -34,22 +34,22 @@ const outcomeArbitrary = fc.constantFrom(
 );
 
 /** Answers requests with `outcomes` in turn, then accepts. Repeats are recognised by request id. */
-function createServerModel(outcomes) {
+const createServerModel = (outcomes) => {
   const remainingOutcomes = [...outcomes];
   const receivedIds = new Set();
-  async function receiveEntry({ requestId }) {
+  const receiveEntry = async ({ requestId }) => {
     const outcome = remainingOutcomes.shift() ?? "accepted";
     if (outcome !== "requestLost") receivedIds.add(requestId);
     if (outcome !== "accepted")
       throw Object.assign(new Error(outcome), {
         status: outcome === "refused" ? 422 : null,
       });
-  }
+  };
   return { receivedIds, receiveEntry };
-}
+};
 
 /** One run of the app. Calls that are pending when it is killed never take effect. */
-function startProcess({ scheduler, storage, server }) {
+const startProcess = ({ scheduler, storage, server }) => {
   let isRunning = true;
   const deferCall =
     (callback) =>
@@ -73,10 +73,10 @@ function startProcess({ scheduler, storage, server }) {
       isRunning = false;
     },
   };
-}
+};
 
 /** Resolves to the entries that the queue confirmed as saved, in the order they were added. */
-async function runCommands(environment, commands) {
+const runCommands = async (environment, commands) => {
   const { scheduler } = environment;
   const confirmedEntries = [];
   let app = startProcess(environment);
@@ -97,17 +97,17 @@ async function runCommands(environment, commands) {
   return confirmedEntries.sort(
     (first, second) => first.requestId - second.requestId,
   );
-}
+};
 
 /** Lets time pass until the queue is idle. Only its own retry timer starts further replays. */
-async function drainQueue({ scheduler, timers }) {
+const drainQueue = async ({ scheduler, timers }) => {
   do {
     await scheduler.waitIdle();
     await flushPromises();
     timers.tick(RETRY_DELAY_MS);
     await flushPromises();
   } while (scheduler.count() > 0);
-}
+};
 
 test("each confirmed entry reaches the server in its job's order, through lost requests and restarts", async (t) => {
   t.mock.timers.enable({ apis: ["setTimeout"] });

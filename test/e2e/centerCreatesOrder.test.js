@@ -20,7 +20,7 @@ const summarizeLines = ({ lines }) =>
     tempSensitive,
   ]);
 
-async function assertQuantityRefused(app, center, quantityText) {
+const assertQuantityRefused = async (app, center, quantityText) => {
   await app.getField("Quantity").fill(quantityText);
   await app.pressButton("Request pickup");
 
@@ -30,7 +30,7 @@ async function assertQuantityRefused(app, center, quantityText) {
     .getByText(QUANTITY_ERROR)
     .waitFor();
   assert.deepEqual((await center.get("/orders")).items, []);
-}
+};
 
 test("acceptance check 3: a Blood line with quantity 0 shows a field error and saves nothing", async (t) => {
   const scenario = await startScenario(t);

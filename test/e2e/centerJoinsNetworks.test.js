@@ -10,10 +10,10 @@ import {
 
 const KANDY_PIN = { Latitude: "7.29", Longitude: "80.63" };
 
-async function findNetworkCard(page, name) {
+const findNetworkCard = async (page, name) => {
   await openTab(page, "Networks");
   return page.getByRole("group", { name });
-}
+};
 
 test("acceptance check 2: a center outside Network B's area is rejected", async (t) => {
   const { phone, page } = await openCenterApp(t);

@@ -6,13 +6,13 @@ import { startScenario } from "../support/testServer.js";
 
 const UNSENT_DRAFT_TEXT = "You have a draft that has not been sent";
 
-async function startWithOrderForm(t) {
+const startWithOrderForm = async (t) => {
   const scenario = await startScenario(t);
   return { ...scenario, app: await openOrderForm(t, scenario) };
-}
+};
 
 /** The server creates the order, and the app sees a network failure. */
-async function submitAndLoseReply(app) {
+const submitAndLoseReply = async (app) => {
   await app.page.route("**/api/orders", async (route) => {
     if (route.request().method() !== "POST") return route.continue();
     await route.fetch();
@@ -21,12 +21,12 @@ async function submitAndLoseReply(app) {
   await app.pressButton("Request pickup");
   await app.getButton("Retry").waitFor();
   await app.page.unroute("**/api/orders");
-}
+};
 
-async function assertNoDraft(app) {
+const assertNoDraft = async (app) => {
   await app.getButton("New order").waitFor();
   assert.equal(await app.getText(UNSENT_DRAFT_TEXT).count(), 0);
-}
+};
 
 test("a double tap on submit creates one order", async (t) => {
   const { app, center } = await startWithOrderForm(t);

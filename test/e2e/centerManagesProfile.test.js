@@ -8,16 +8,16 @@ import {
   waitForText,
 } from "../support/browser/pageActions.js";
 
-async function openProfile(t) {
+const openProfile = async (t) => {
   const app = await openCenterApp(t);
   await openTab(app.page, "Profile");
   return app;
-}
+};
 
-async function confirmAction(page, name) {
+const confirmAction = async (page, name) => {
   await pressButton(page, name);
   await pressButton(page.getByRole("dialog"), name);
-}
+};
 
 test("edited details show on the profile", async (t) => {
   const { phone, page } = await openProfile(t);

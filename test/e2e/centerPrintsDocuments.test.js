@@ -16,24 +16,24 @@ import { createCenter, createRider } from "../support/testUsers.js";
 
 const MARKUP = `<img src=x><i>"A&B"</i>`;
 
-async function printDocument(app, buttonName) {
+const printDocument = async (app, buttonName) => {
   await app.pressButton(buttonName);
   return app.renderHtml(await app.waitForPrintedHtml());
-}
+};
 
-async function assertContainsText(documentPage, expectedTexts) {
+const assertContainsText = async (documentPage, expectedTexts) => {
   const text = (await documentPage.textContent("body")).replace(/\s+/g, " ");
   assert.deepEqual(
     expectedTexts.filter((expectedText) => !text.includes(expectedText)),
     [],
   );
-}
+};
 
 /** A failed order with `refusalCount` refused scans, `name` as every name and `note` as every note. */
-async function startWithEventfulOrder(
+const startWithEventfulOrder = async (
   t,
   { name, note, lines, refusalCount = 0 },
-) {
+) => {
   const server = await startTestServer(t);
   const scenario = {
     server,
@@ -57,7 +57,7 @@ async function startWithEventfulOrder(
   }));
   recordLabReceipt(server, order, receiptLines, name);
   return { scenario, order: await scenario.center.getOrder(order) };
-}
+};
 
 test("the printed label holds a QR code of the batch, the route, the samples and the flags", async (t) => {
   const scenario = await startScenario(t);

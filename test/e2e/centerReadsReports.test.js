@@ -18,7 +18,7 @@ const waitForTile = (app, name) =>
 const waitForChart = (app, name) =>
   app.page.getByRole("img", { name, exact: true }).waitFor();
 
-async function exportCsv(app) {
+const exportCsv = async (app) => {
   await app.pressButton("Export CSV");
   const file = await app.waitForSharedFile();
   return {
@@ -28,10 +28,10 @@ async function exportCsv(app) {
       skipEmptyLines: true,
     }).data,
   };
-}
+};
 
 /** Three deliveries this week, picked up after 10, 20 and 30 minutes. The last misses its SLA. */
-async function startWithThreeDeliveries(t) {
+const startWithThreeDeliveries = async (t) => {
   const scenario = await startScenario(t);
   const orders = [
     await createDeliveredOrder(scenario, { pickupMinutes: 10 }),
@@ -49,7 +49,7 @@ async function startWithThreeDeliveries(t) {
     orders,
     app: await openCenterTab(t, scenario, "Reports"),
   };
-}
+};
 
 test("acceptance check 10: three deliveries this week, two within SLA, show 67% and their average pickup time", async (t) => {
   const { app } = await startWithThreeDeliveries(t);

@@ -7,7 +7,7 @@ import { startScenario, startTestServer } from "../support/testServer.js";
 import { createCenter, createRider } from "../support/testUsers.js";
 
 /** Opens History with an order delivered on 6 January and one requested on 7 January. */
-async function startWithTwoOrders(t) {
+const startWithTwoOrders = async (t) => {
   const server = await startTestServer(t);
   const scenario = {
     server,
@@ -20,19 +20,19 @@ async function startWithTwoOrders(t) {
   const app = await openCenterTab(t, scenario, "History");
   await app.getOrderCard(deliveredOrder).waitFor();
   return { ...scenario, app, deliveredOrder, requestedOrder };
-}
+};
 
-async function assertFilteredTo(app, { included, excluded }) {
+const assertFilteredTo = async (app, { included, excluded }) => {
   await app.getOrderCard(excluded).waitFor({ state: "detached" });
   await app.getOrderCard(included).waitFor();
   assert.deepEqual(await app.listOrderNumbers(), [included.number]);
-}
+};
 
-async function pickDate(app, fieldName, date) {
+const pickDate = async (app, fieldName, date) => {
   await app.page.getByRole("button", { name: fieldName }).click();
   await app.page.locator("input[type=date]").fill(date);
   await app.pressButton("Done");
-}
+};
 
 test("History says when there are no orders", async (t) => {
   const app = await openCenterTab(t, await startScenario(t), "History");

@@ -10,7 +10,7 @@ import {
 } from "../support/testOrders.js";
 import { startScenario } from "../support/testServer.js";
 
-async function startWithAssignedOrder(t, phoneOptions) {
+const startWithAssignedOrder = async (t, phoneOptions) => {
   const scenario = await startScenario(t);
   const order = await createAssignedOrder(scenario);
   return {
@@ -18,7 +18,7 @@ async function startWithAssignedOrder(t, phoneOptions) {
     order,
     app: await openOrderDetail(t, scenario, order, phoneOptions),
   };
-}
+};
 
 test("Home invites a new center to create its first order", async (t) => {
   const app = await openCenterHome(t, await startScenario(t));

@@ -5,7 +5,7 @@ import { moveNorth } from "../support/testData.js";
 import { createAssignedOrder, startWithOrder } from "../support/testOrders.js";
 
 /** Runs in the page. Returns a Set that collects the order title of each mutated card, or null for a mutation elsewhere. */
-function observeMutatedCards() {
+const observeMutatedCards = () => {
   const titles = new Set();
   new globalThis.MutationObserver((mutations) => {
     for (const { target } of mutations) {
@@ -22,17 +22,17 @@ function observeMutatedCards() {
     },
   );
   return titles;
-}
+};
 
 /** Opens Order Detail from its Home card after the phone has gone offline. */
-async function openOrderOffline(t) {
+const openOrderOffline = async (t) => {
   const scenario = await startWithOrder(t, createAssignedOrder);
   const app = await openCenterHome(t, scenario);
   await app.getOrderCard(scenario.order).waitFor();
   await app.setControls({ offline: true });
   await app.openOrder(scenario.order);
   return app;
-}
+};
 
 test("a position event changes only its own Home card and sends no request", async (t) => {
   const { order, ...scenario } = await startWithOrder(t, createAssignedOrder);

@@ -13,7 +13,7 @@ import { CENTER_POINT, moveNorth } from "../support/testData.js";
 import { startScenario } from "../support/testServer.js";
 import { createRider } from "../support/testUsers.js";
 
-async function startOfferScenario(t) {
+const startOfferScenario = async (t) => {
   const scenario = await startScenario(t);
   // With no fixes there are no ping replies, so only the socket and refetches carry the offer.
   const { phone, page } = await openRiderApp(t, scenario, {
@@ -22,7 +22,7 @@ async function startOfferScenario(t) {
   const order = await scenario.center.createOrder();
   await waitForText(page, "New pickup");
   return { ...scenario, order, phone, page };
-}
+};
 
 /** React Native for Web reads AppState from the document's visibility. */
 const setVisibility = (page, value) =>
@@ -35,11 +35,11 @@ const setVisibility = (page, value) =>
   }, value);
 
 /** Only the server's clock moves, as for an app whose timers are suspended. */
-async function suspendApp({ server, page }, seconds) {
+const suspendApp = async ({ server, page }, seconds) => {
   await setVisibility(page, "hidden");
   await server.clock.advance(seconds * SECOND_MS);
   await setVisibility(page, "visible");
-}
+};
 
 test("an offer rings and vibrates once", async (t) => {
   const { phone } = await startOfferScenario(t);

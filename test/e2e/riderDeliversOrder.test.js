@@ -14,7 +14,7 @@ import { createAssignedOrder } from "../support/testOrders.js";
 import { startScenario } from "../support/testServer.js";
 
 /** Resolves to the page of the center's phone, showing Order Detail. */
-async function openCenterOrder(t, { server, center }, order) {
+const openCenterOrder = async (t, { server, center }, order) => {
   const { page, waitForSocket } = await openPhone(t, {
     server,
     token: center.token,
@@ -25,7 +25,7 @@ async function openCenterOrder(t, { server, center }, order) {
     .click();
   await waitForSocket();
   return page;
-}
+};
 
 const waitForTimelineStep = (page, name) =>
   page.getByRole("listitem", { name }).waitFor();
@@ -94,10 +94,10 @@ test("acceptance check 7: two scans of the real QR pick up and deliver, each wit
 test("acceptance check 8: a pickup scanned offline syncs with its original time", async (t) => {
   const { server, center, order, phone, page } = await startWithJob(t);
   const centerPage = await openCenterOrder(t, { server, center }, order);
-  async function advanceFixedClocks(minutes) {
+  const advanceFixedClocks = async (minutes) => {
     await server.clock.advance(minutes * MINUTE_MS);
     await page.clock.setFixedTime(server.clock.now());
-  }
+  };
 
   await phone.setControls({ offline: true });
   await advanceFixedClocks(5);

@@ -9,7 +9,7 @@ import { createPickedUpOrder } from "../support/testOrders.js";
 import { startTestServer } from "../support/testServer.js";
 import { createRider } from "../support/testUsers.js";
 
-async function startRider(t, riderOptions, controls) {
+const startRider = async (t, riderOptions, controls) => {
   const server = await startTestServer(t);
   const rider = await createRider(server, riderOptions);
   return {
@@ -17,7 +17,7 @@ async function startRider(t, riderOptions, controls) {
     rider,
     ...(await openRiderApp(t, { server, rider }, { controls })),
   };
-}
+};
 
 const isOnDuty = async (rider) => (await rider.get("/me")).rider.onDuty;
 

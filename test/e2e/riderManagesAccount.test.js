@@ -14,12 +14,12 @@ import {
 import { startScenario } from "../support/testServer.js";
 import { createRider, readSignInCode } from "../support/testUsers.js";
 
-async function signInThroughScreens(page, server, { login }) {
+const signInThroughScreens = async (page, server, { login }) => {
   await fillFields(page, { "Mobile number or e-mail": login });
   await pressButton(page, "Send code");
   await waitForText(page, "Enter your code");
   await fillFields(page, { "Sign-in code": readSignInCode(server, login) });
-}
+};
 
 test("a secure store that throws at launch gives sign-in, and queued scans are kept", async (t) => {
   const { server, center, rider, order, phone, page } =

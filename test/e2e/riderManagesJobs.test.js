@@ -28,14 +28,14 @@ const URGENT_DRAFT = {
   ],
 };
 
-async function startWithUnaccountedBag(t) {
+const startWithUnaccountedBag = async (t) => {
   const scenario = await startWithJob(t, { createOrder: createPickedUpOrder });
   await scenario.rider.post(`/orders/${scenario.order.id}/fail`, {
     reason: "Flat tyre",
   });
   await waitForText(scenario.page, "Bag unaccounted for");
   return scenario;
-}
+};
 
 test("Home orders the run with the urgent job first", async (t) => {
   const {
@@ -184,10 +184,10 @@ test("axe finds nothing serious on the rider's screens", async (t) => {
   const { center, order, phone, page } = await startWithJob(t, {
     draft: URGENT_DRAFT,
   });
-  async function assertAccessible(text) {
+  const assertAccessible = async (text) => {
     await waitForText(page, text);
     assert.deepEqual(await phone.findAccessibilityViolations(), []);
-  }
+  };
 
   await center.createOrder(URGENT_DRAFT);
   await assertAccessible("New pickup");

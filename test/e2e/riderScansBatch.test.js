@@ -19,7 +19,7 @@ import {
 
 const WRONG_CODE = "000000000000";
 
-async function startScanner(t, step, options) {
+const startScanner = async (t, step, options) => {
   const scenario = await startWithJob(
     t,
     step === "delivery"
@@ -28,12 +28,12 @@ async function startScanner(t, step, options) {
   );
   await openScanner(scenario.page, scenario.order, step);
   return scenario;
-}
+};
 
-async function waitForSyncedScan(page, confirmation) {
+const waitForSyncedScan = async (page, confirmation) => {
   await waitForText(page, confirmation);
   await waitForNoText(page, /waiting to send/);
-}
+};
 
 test("a code reported 30 times in a tick gives one request and one custody event", async (t) => {
   const { center, order, phone, page } = await startScanner(t, "pickup");

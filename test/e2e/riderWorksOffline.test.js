@@ -17,7 +17,7 @@ import { createAssignedOrder } from "../support/testOrders.js";
 const WAITING_TEXT = /waiting to send/;
 
 /** Scans one minute later than the previous scan, and resolves to the custody event to expect. */
-async function scanNextMinute({ server, phone }, order, step) {
+const scanNextMinute = async ({ server, phone }, order, step) => {
   await server.clock.advance(MINUTE_MS);
   await phone.page.clock.setFixedTime(server.clock.now());
   await scanBag(phone, order, step);
@@ -28,14 +28,14 @@ async function scanNextMinute({ server, phone }, order, step) {
     lat,
     lng,
   };
-}
+};
 
-async function listScanEvents(center, order) {
+const listScanEvents = async (center, order) => {
   const { custody } = await center.getOrder(order);
   return custody
     .slice(1)
     .map(({ kind, at, lat, lng }) => ({ kind, at, lat, lng }));
-}
+};
 
 test("a job is picked up and delivered wholly offline, with a restart in between", async (t) => {
   const { server, center, order, phone, page } = await startWithJob(t);

@@ -15,7 +15,7 @@ import { signIn } from "../support/testUsers.js";
 
 const CENTER_NAME = "Sunrise Lab";
 
-async function openRegistration(t, roleName, controls) {
+const openRegistration = async (t, roleName, controls) => {
   const server = await startTestServer(t);
   const user = signIn(server);
   const phone = await openPhone(t, {
@@ -26,9 +26,9 @@ async function openRegistration(t, roleName, controls) {
   });
   await pressButton(phone.page, new RegExp(`^${roleName} `));
   return { server, user, phone, page: phone.page };
-}
+};
 
-async function fillCenterDetails(page) {
+const fillCenterDetails = async (page) => {
   await fillFields(page, {
     "Center name": CENTER_NAME,
     "Contact name": "Test Contact",
@@ -36,12 +36,12 @@ async function fillCenterDetails(page) {
     Address: "120 Galle Road, Colombo 03",
   });
   await page.getByRole("checkbox", { name: "I accept location use" }).click();
-}
+};
 
-async function saveCenter(page, buttonName = "Save") {
+const saveCenter = async (page, buttonName = "Save") => {
   await pressButton(page, buttonName);
   await page.getByRole("heading", { name: CENTER_NAME }).waitFor();
-}
+};
 
 test("acceptance check 1: a new center inside Network A's area joins and is approved", async (t) => {
   const { page } = await openRegistration(t, "Center");

@@ -13,17 +13,17 @@ import { createCenter, readSignInCode } from "../support/testUsers.js";
 
 const LOGIN = "+94771234567";
 
-async function openSignIn(t, { serverOptions, ...phoneOptions } = {}) {
+const openSignIn = async (t, { serverOptions, ...phoneOptions } = {}) => {
   const server = await startTestServer(t, serverOptions);
   const phone = await openPhone(t, { server, ...phoneOptions });
   return { server, phone, page: phone.page };
-}
+};
 
-async function requestCode(page, login) {
+const requestCode = async (page, login) => {
   await fillFields(page, { "Mobile number or e-mail": login });
   await pressButton(page, "Send code");
   await getField(page, "Sign-in code").waitFor();
-}
+};
 
 for (const spelling of ["077 123 4567", "+94771234567", "94 77 123 4567"]) {
   test(`signing in as ${spelling} opens the account of that number`, async (t) => {

@@ -7,17 +7,17 @@ import {
   startSession,
 } from "../../src/stores/sessionStore.js";
 
-export function createMemoryStorage() {
+export const createMemoryStorage = () => {
   const storedValues = new Map();
   return {
     getItem: async (key) => storedValues.get(key) ?? null,
     setItem: async (key, value) => storedValues.set(key, value),
     removeItem: async (key) => storedValues.delete(key),
   };
-}
+};
 
 /** Installs the device modules that the app's services need in Node. Returns each socket opened. */
-export function installNodeDevice(server) {
+export const installNodeDevice = (server) => {
   const sockets = [];
   const storage = createMemoryStorage();
   installDevice({
@@ -36,12 +36,12 @@ export function installNodeDevice(server) {
     },
   });
   return { sockets };
-}
+};
 
 /** Signs the app's services in as `user` until the test ends. */
-export async function startAppSession(testContext, user) {
+export const startAppSession = async (testContext, user) => {
   await restoreSession();
   await startSession(user.token);
   testContext.after(() => endSession("signed_out"));
   return refreshAccount();
-}
+};

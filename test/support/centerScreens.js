@@ -2,7 +2,11 @@ import { getField, openTab, pressButton } from "./browser/pageActions.js";
 import { openPhone } from "./phone.js";
 
 /** Opens the app signed in as `center`, with shortcuts for the center's screens. */
-export async function openCenterHome(testContext, { server, center }, options) {
+export const openCenterHome = async (
+  testContext,
+  { server, center },
+  options,
+) => {
   const phone = await openPhone(testContext, {
     server,
     token: center.token,
@@ -41,15 +45,20 @@ export async function openCenterHome(testContext, { server, center }, options) {
       return titles.map((title) => Number(title.replace("Order #", "")));
     },
   };
-}
+};
 
-export async function openCenterTab(testContext, scenario, tabName, options) {
+export const openCenterTab = async (
+  testContext,
+  scenario,
+  tabName,
+  options,
+) => {
   const app = await openCenterHome(testContext, scenario, options);
   await app.openTab(tabName);
   return app;
-}
+};
 
-export async function openOrderForm(testContext, scenario) {
+export const openOrderForm = async (testContext, scenario) => {
   const app = await openCenterHome(testContext, scenario);
   await app.pressButton("New order");
   await app.page.getByRole("button", { name: "Destination hospital" }).click();
@@ -58,22 +67,27 @@ export async function openOrderForm(testContext, scenario) {
     .click();
   await app.page.getByRole("dialog").waitFor({ state: "detached" });
   return app;
-}
+};
 
-export async function openOrderDetail(testContext, scenario, order, options) {
+export const openOrderDetail = async (
+  testContext,
+  scenario,
+  order,
+  options,
+) => {
   const app = await openCenterTab(testContext, scenario, "History", options);
   await app.openOrder(order);
   await app.getText("Custody log").waitFor();
   return app;
-}
+};
 
 /** Presses the order form's button and resolves to the center's orders once Order Detail is open. */
-export async function submitOrderForm(
+export const submitOrderForm = async (
   app,
   center,
   buttonName = "Request pickup",
-) {
+) => {
   await app.pressButton(buttonName);
   await app.getText("Custody log").waitFor();
   return (await center.get("/orders")).items;
-}
+};

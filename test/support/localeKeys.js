@@ -10,19 +10,18 @@ const TEMPLATE_LITERAL = /`((?:[\w.:-]|\$\{[^}]*\})+)`/g;
 const TRANSLATION_CALL = /\bt\(\s*"([^"]+)"/g;
 const NAMESPACE_HOOK = /useTranslation\("(\w+)"/;
 
-function flattenTexts(value, keyPath) {
+const flattenTexts = (value, keyPath) => {
   if (typeof value === "string") return [[keyPath.join("."), value]];
   return Object.entries(value).flatMap(([key, child]) =>
     flattenTexts(child, [...keyPath, key]),
   );
-}
+};
 
-function listFirstGroups(source, pattern) {
-  return Array.from(source.matchAll(pattern), (match) => match[1]);
-}
+const listFirstGroups = (source, pattern) =>
+  Array.from(source.matchAll(pattern), (match) => match[1]);
 
 /** Returns every text of `language` in the app, the rules and the server, by "namespace:key". */
-export function loadTexts(language) {
+export const loadTexts = (language) => {
   const entries = PRODUCT_DIRECTORIES.flatMap((productDirectory) => {
     const localeDirectory = path.join(
       PROJECT_ROOT,
@@ -41,21 +40,19 @@ export function loadTexts(language) {
     });
   });
   return new Map(entries);
-}
+};
 
 /** The hospital portal is in English only. */
-export function listPortalKeys() {
+export const listPortalKeys = () => {
   const texts = JSON.parse(
     readFileSync(path.join(PORTAL_DIRECTORY, "locales", "en.json"), "utf8"),
   );
   return flattenTexts(texts, []).map(([key]) => `portal:${key}`);
-}
+};
 
-export function removePluralSuffix(key) {
-  return key.replace(PLURAL_SUFFIX, "");
-}
+export const removePluralSuffix = (key) => key.replace(PLURAL_SUFFIX, "");
 
-function readSource(filePath) {
+const readSource = (filePath) => {
   const code = readFileSync(filePath, "utf8");
   const defaultNamespace = filePath.startsWith(PORTAL_DIRECTORY)
     ? "portal"
@@ -65,10 +62,10 @@ function readSource(filePath) {
     code,
     addNamespace: (key) => (key.includes(":") ? key : `${namespace}:${key}`),
   };
-}
+};
 
-function readSources() {
-  return PRODUCT_DIRECTORIES.flatMap((productDirectory) => {
+const readSources = () =>
+  PRODUCT_DIRECTORIES.flatMap((productDirectory) => {
     const directory = path.join(PROJECT_ROOT, productDirectory);
     return readdirSync(directory, { recursive: true })
       .filter(
@@ -77,28 +74,26 @@ function readSources() {
       )
       .map((filePath) => readSource(path.join(directory, filePath)));
   });
-}
 
 /** Returns the keys that the source passes to `t` as string literals. */
-export function listRequestedKeys() {
-  return readSources().flatMap(({ code, addNamespace }) =>
+export const listRequestedKeys = () =>
+  readSources().flatMap(({ code, addNamespace }) =>
     listFirstGroups(code, TRANSLATION_CALL).map(addNamespace),
   );
-}
 
-function createKeyPattern(template) {
+const createKeyPattern = (template) => {
   const fixedParts = template
     .split(/\$\{[^}]*\}/)
     .map((part) => part.replaceAll(".", "\\."));
   return new RegExp(`^${fixedParts.join("\\w+")}$`);
-}
+};
 
 /**
  * Returns a predicate for whether the source refers to a key: by a string literal, or by a template
  * with a fixed segment, such as `status.${status}`. Schemas and refusals name `validation` and
  * `errors` keys without their namespace.
  */
-export function createKeyUsageCheck() {
+export const createKeyUsageCheck = () => {
   const literals = new Set();
   const patterns = [];
   for (const { code, addNamespace } of readSources()) {
@@ -116,4 +111,4 @@ export function createKeyUsageCheck() {
   }
   return (key) =>
     literals.has(key) || patterns.some((pattern) => pattern.test(key));
-}
+};

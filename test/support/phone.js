@@ -31,7 +31,7 @@ const GRANTED_PERMISSIONS = {
  * @param {{width: number, height: number}} [options.viewport]
  * @param {boolean} [options.fakeClock] Pass false to keep real timers and animation frames.
  */
-export async function launchPhone({ position, controls, ...pageOptions }) {
+export const launchPhone = async ({ position, controls, ...pageOptions }) => {
   const webApp = await serveWebApp();
   const cameraVideoPath = path.join(
     tmpdir(),
@@ -39,11 +39,11 @@ export async function launchPhone({ position, controls, ...pageOptions }) {
   );
   let browser;
 
-  async function close() {
+  const close = async () => {
     await browser?.close();
     webApp.close();
     await rm(cameraVideoPath, { force: true });
-  }
+  };
 
   try {
     // Chromium lists no camera unless the video exists.
@@ -61,10 +61,10 @@ export async function launchPhone({ position, controls, ...pageOptions }) {
     await close();
     throw error;
   }
-}
+};
 
 /** Launches a phone that closes with the test, and fails the test on any console or page error. */
-export async function openPhone(testContext, options) {
+export const openPhone = async (testContext, options) => {
   const phone = await launchPhone(options);
   // The signal aborts whenever the test ends, while a hook is skipped if an earlier one throws.
   testContext.signal.addEventListener("abort", phone.close);
@@ -74,12 +74,12 @@ export async function openPhone(testContext, options) {
     assert.deepEqual(phone.errors, [], "The app logged errors");
   });
   return phone;
-}
+};
 
 /** Moves the server's clock and each phone's. A page timer that falls due fires once. */
-export async function advanceClocks(server, phones, milliseconds) {
+export const advanceClocks = async (server, phones, milliseconds) => {
   await server.clock.advance(milliseconds);
   await Promise.all(
     phones.map(({ page }) => page.clock.fastForward(milliseconds)),
   );
-}
+};

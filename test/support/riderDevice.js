@@ -14,11 +14,11 @@ export const createFix = (overrides) => ({
  * Runs the app's services in Node as `rider`, with no React tree and no socket, as the location
  * task does. The phone's clock is `clockErrorMs` ahead of the server's.
  */
-export async function startRiderDevice(
+export const startRiderDevice = async (
   testContext,
   { server, rider },
   { clockErrorMs = 0 } = {},
-) {
+) => {
   const notifications = [];
   const reportedErrors = [];
   testContext.mock.timers.enable({
@@ -44,10 +44,10 @@ export async function startRiderDevice(
   const account = await startAppSession(testContext, rider);
   testContext.after(() => assert.deepEqual(reportedErrors, []));
 
-  async function advanceTime(durationMs) {
+  const advanceTime = async (durationMs) => {
     testContext.mock.timers.tick(durationMs);
     await server.clock.advance(durationMs);
-  }
+  };
 
   return { userId: account.id, notifications, advanceTime };
-}
+};

@@ -14,17 +14,15 @@ export const parseLocalTime = (time) =>
 export const NOON = parseLocalTime("12:00");
 
 /** The point this many meters east and north of a fixed origin in Colombo. */
-export function createPoint(eastMeters, northMeters) {
-  return {
-    lat: ORIGIN.lat + northMeters / METERS_PER_DEGREE,
-    lng:
-      ORIGIN.lng +
-      eastMeters / (METERS_PER_DEGREE * getLongitudeScale(ORIGIN.lat)),
-  };
-}
+export const createPoint = (eastMeters, northMeters) => ({
+  lat: ORIGIN.lat + northMeters / METERS_PER_DEGREE,
+  lng:
+    ORIGIN.lng +
+    eastMeters / (METERS_PER_DEGREE * getLongitudeScale(ORIGIN.lat)),
+});
 
 /** A road through "east,north east,north …", in meters. It is residential unless `tags` say otherwise. */
-export function createRoad(line, tags = {}) {
+export const createRoad = (line, tags = {}) => {
   const points = line
     .split(" ")
     .map((pair) => createPoint(...pair.split(",").map(Number)));
@@ -32,35 +30,32 @@ export function createRoad(line, tags = {}) {
     tags: { highway: "residential", ...tags },
     positions: points.map(({ lat, lng }) => [lng, lat]),
   };
-}
+};
 
-export async function buildTestRoadMap(roads) {
-  return buildRoadMap(await collectDrawnNetwork(roads));
-}
+export const buildTestRoadMap = async (roads) =>
+  buildRoadMap(await collectDrawnNetwork(roads));
 
 // The service logs a search fault and answers anyway, which would hide the fault from a test.
 const failingLogger = { error: ({ err }) => assert.fail(err) };
 
-export function createTestRouting({
+export const createTestRouting = ({
   roadMap = null,
   database = openDatabase(":memory:"),
   logger = failingLogger,
-} = {}) {
-  return createRoutingService({
+} = {}) =>
+  createRoutingService({
     database,
     clock: { now: () => NOON },
     roadMap,
     logger,
   });
-}
 
-export function decodePoints(polyline) {
-  return polylineCodec.decode(polyline).map(([lat, lng]) => ({ lat, lng }));
-}
+export const decodePoints = (polyline) =>
+  polylineCodec.decode(polyline).map(([lat, lng]) => ({ lat, lng }));
 
-export function assertCloseTo(actual, expected, tolerance) {
+export const assertCloseTo = (actual, expected, tolerance) => {
   assert.ok(
     Math.abs(actual - expected) <= tolerance,
     `Expected ${expected} ± ${tolerance}, got ${actual}`,
   );
-}
+};

@@ -10,18 +10,18 @@ const roads = await loadDevRoads();
  * Starts the dev server on a controlled clock, until `testContext` ends. Each wait of a demo rider
  * advances that clock and then awaits `onWait()`.
  */
-export async function startTestDevServer(
+export const startTestDevServer = async (
   testContext,
   { startTime, onWait } = {},
-) {
+) => {
   const clock = createTestClock(startTime);
-  async function wait(durationMs) {
+  const wait = async (durationMs) => {
     await clock.advance(durationMs);
     await onWait?.();
-  }
+  };
   const server = await startDevServer({ port: 0, roads, clock, wait });
   testContext.after(() => server.close());
   const signIn = async (login) =>
     createApiClient(server.url, await signInWithCode(server, login));
   return { ...server, signIn };
-}
+};

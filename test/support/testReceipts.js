@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto";
 
 /** Records the lab's receipt of `order`, with one of `lines` for each of its sample lines. */
-export function recordLabReceipt(
+export const recordLabReceipt = (
   server,
   order,
   lines,
-  staffName = "Dilani Fernando",
-) {
+  staffName = "Test Desk",
+) => {
   const staffMember = server.services.staff.addMember({
     email: `desk-${randomUUID()}@example.com`,
     name: staffName,
@@ -16,4 +16,4 @@ export function recordLabReceipt(
   server.services.receipts.recordReceipt(staffMember, order.batch.code, {
     lines,
   });
-}
+};

@@ -79,7 +79,7 @@ const HISTORY_DAY_COUNT = 31;
 const getCyclicItem = (items, index) => items[index % items.length];
 
 /** Newest first. The last three hours are left free, so that every order has finished by `now`. */
-function listCreationTimes(now) {
+const listCreationTimes = (now) => {
   const { startAt: todayStartAt } = getPeriodRange("day", toColomboDate(now));
   return Array.from({ length: HISTORY_DAY_COUNT }, (_, daysAgo) =>
     ORDER_HOURS.slice(0, getCyclicItem(DAILY_ORDER_COUNTS, daysAgo))
@@ -90,9 +90,9 @@ function listCreationTimes(now) {
   )
     .flat()
     .filter((createdAt) => createdAt < now - 3 * HOUR_MS);
-}
+};
 
-function planColomboOrders(now) {
+const planColomboOrders = (now) => {
   const [latestPlan, ...earlierPlans] = listCreationTimes(now).map(
     (createdAt, index) => ({
       center: COLOMBO_CENTER,
@@ -118,10 +118,10 @@ function planColomboOrders(now) {
     rating: undefined,
   };
   return [unratedPlan, ratedPlan, ...earlierPlans];
-}
+};
 
 /** A report counts an order by its delivery time, so early on a Monday these are created on Sunday. */
-function planKandyOrders(now) {
+const planKandyOrders = (now) => {
   const { startAt: weekStartAt } = getPeriodRange("week", toColomboDate(now));
   const tripMinutes = 18;
   const plans = [
@@ -144,11 +144,10 @@ function planKandyOrders(now) {
       outcome: "delivered",
     };
   });
-}
+};
 
 /** @returns {OrderPlan[]} Oldest first. */
-export function planDemoOrders(now) {
-  return [...planColomboOrders(now), ...planKandyOrders(now)].sort(
+export const planDemoOrders = (now) =>
+  [...planColomboOrders(now), ...planKandyOrders(now)].sort(
     (first, second) => first.createdAt - second.createdAt,
   );
-}

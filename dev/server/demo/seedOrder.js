@@ -15,7 +15,7 @@ const REJECTED_LINE = {
 };
 
 /** The rider is on duty only for this offer, so the dispatcher has no other choice. */
-function createAssignedOrder(services, plan, { center, rider, hospital }) {
+const createAssignedOrder = (services, plan, { center, rider, hospital }) => {
   const { clock, offers, orderCreation, riders, runTransaction, tracking } =
     services;
   clock.setTime(plan.createdAt);
@@ -36,7 +36,7 @@ function createAssignedOrder(services, plan, { center, rider, hospital }) {
   offers.acceptOffer(rider.id, offers.findLiveOffer(rider.id).id);
   riders.setDuty(rider.id, false);
   return order;
-}
+};
 
 /**
  * Takes one order through the real services, moving `services.clock` to the time of each step.
@@ -44,7 +44,7 @@ function createAssignedOrder(services, plan, { center, rider, hospital }) {
  * @param {import("./orderPlans.js").OrderPlan} plan
  * @param {{center: object, rider: object, hospital: object}} records `hospital` has a `deskMember`.
  */
-export function seedOrder(services, plan, records) {
+export const seedOrder = (services, plan, records) => {
   const {
     centerActions,
     clock,
@@ -92,4 +92,4 @@ export function seedOrder(services, plan, records) {
   receipts.recordReceipt(records.hospital.deskMember, order.batchCode, {
     lines,
   });
-}
+};

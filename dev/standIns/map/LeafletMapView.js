@@ -6,7 +6,7 @@ import { BASEMAP_COLORS, drawBasemap, loadBasemapFeatures } from "./basemap.js";
 import { drawContent } from "./drawContent.js";
 import { useLeafletMap } from "./useLeafletMap.js";
 
-function getVisibleBounds(map) {
+const getVisibleBounds = (map) => {
   const bounds = map.getBounds();
   return {
     south: bounds.getSouth(),
@@ -14,7 +14,7 @@ function getVisibleBounds(map) {
     north: bounds.getNorth(),
     east: bounds.getEast(),
   };
-}
+};
 
 /** @param {import("../../../src/device/index.js").MapViewProps} props */
 const LeafletMapView = ({

@@ -32,17 +32,17 @@ const FULL_WIDTH_ZOOM = 14;
 let featuresPromise;
 
 /** Resolves to the dev server's background features, or to none from any other server. */
-export function loadBasemapFeatures() {
+export const loadBasemapFeatures = () => {
   featuresPromise ??= fetch(`${config.apiUrl}/dev/basemap`)
     .then(async (response) =>
       response.ok ? (await response.json()).features : [],
     )
     .catch(() => []);
   return featuresPromise;
-}
+};
 
 /** Adds land, water and roads to `map`, under its other layers. Returns the function that removes them. */
-export function drawBasemap(map, features, colors) {
+export const drawBasemap = (map, features, colors) => {
   const renderer = canvas({ pane: "tilePane", padding: 0.5 });
   const createLayer = (kind, getStyle) =>
     geoJSON(features, {
@@ -83,4 +83,4 @@ export function drawBasemap(map, features, colors) {
     layers.remove();
     renderer.remove();
   };
-}
+};

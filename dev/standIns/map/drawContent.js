@@ -8,7 +8,7 @@ import {
 import { describeMarker } from "../../../src/device/map/mapContent.js";
 import { MARKER_DRAWINGS, MARKER_SIZE } from "../../artwork/markers.js";
 
-function addMarker(layers, marker) {
+const addMarker = (layers, marker) => {
   const { imageName, anchor, zIndex } = describeMarker(marker);
   const icon = divIcon({
     html: MARKER_DRAWINGS[imageName],
@@ -31,10 +31,10 @@ function addMarker(layers, marker) {
     lat: marker.lat,
     lng: marker.lng,
   });
-}
+};
 
 /** Adds the polygons, route and markers to `map`. Returns the function that removes them. */
-export function drawContent(map, { markers, polygons, route }, color) {
+export const drawContent = (map, { markers, polygons, route }, color) => {
   const layers = layerGroup().addTo(map);
   for (const { polygon } of polygons) {
     const style = {
@@ -57,4 +57,4 @@ export function drawContent(map, { markers, polygons, route }, color) {
   }
   for (const marker of markers) addMarker(layers, marker);
   return () => layers.remove();
-}
+};

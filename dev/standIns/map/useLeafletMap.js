@@ -3,7 +3,7 @@ import { useCallback, useState } from "react";
 import "./map.css";
 
 /** Returns `[map, containerRef]`. `map` is null until the container has a size to frame content in. */
-export function useLeafletMap() {
+export const useLeafletMap = () => {
   const [map, setMap] = useState(null);
 
   const containerRef = useCallback((container) => {
@@ -35,4 +35,4 @@ export function useLeafletMap() {
   }, []);
 
   return [map, containerRef];
-}
+};

@@ -10,7 +10,7 @@ const DISTANCE_EXPONENT = 0.76;
 const AVERAGE_TRAFFIC_FACTOR = 2;
 
 /** The leg for two points that no road map covers. */
-export function getApproximateLeg(from, to) {
+export const getApproximateLeg = (from, to) => {
   const straightMeters = getDistanceMeters(from, to);
   const averageSeconds =
     REFERENCE_SECONDS *
@@ -21,4 +21,4 @@ export function getApproximateLeg(from, to) {
     approximate: true,
     listPoints: () => [from, to],
   };
-}
+};

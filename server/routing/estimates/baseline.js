@@ -14,22 +14,22 @@ const TIME_BANDS = [
 // hours, so only this much free-flow time is slowed and the remainder runs at free-flow speed.
 const CITY_FREE_FLOW_SECONDS = 15 * 60;
 
-export function getTimeBand(at) {
+export const getTimeBand = (at) => {
   const hour = getColomboHour(at);
   return TIME_BANDS.findLast((band) => band.startHour <= hour) ?? NIGHT;
-}
+};
 
 /** The travel time before any learned correction. */
-export function getBaselineSeconds(freeFlowSeconds, trafficFactor) {
+export const getBaselineSeconds = (freeFlowSeconds, trafficFactor) => {
   const citySeconds = Math.min(freeFlowSeconds, CITY_FREE_FLOW_SECONDS);
   return freeFlowSeconds + citySeconds * (trafficFactor - 1);
-}
+};
 
 /** The inverse of getBaselineSeconds. */
-export function getFreeFlowSeconds(baselineSeconds, trafficFactor) {
+export const getFreeFlowSeconds = (baselineSeconds, trafficFactor) => {
   const citySeconds = Math.min(
     baselineSeconds / trafficFactor,
     CITY_FREE_FLOW_SECONDS,
   );
   return baselineSeconds - citySeconds * (trafficFactor - 1);
-}
+};

@@ -7,16 +7,16 @@ const RETAINED_LEG_COUNT = 200;
 const MIN_BASELINE_SECONDS = 3 * 60;
 const MAX_PLAUSIBLE_RATIO = 3;
 
-function isPlausibleLeg(baselineSeconds, actualSeconds) {
+const isPlausibleLeg = (baselineSeconds, actualSeconds) => {
   const ratio = actualSeconds / baselineSeconds;
   return (
     baselineSeconds >= MIN_BASELINE_SECONDS &&
     ratio >= 1 / MAX_PLAUSIBLE_RATIO &&
     ratio <= MAX_PLAUSIBLE_RATIO
   );
-}
+};
 
-function getGroup(vehicle, timeBand, leg) {
+const getGroup = (vehicle, timeBand, leg) => {
   const approximate = Number(leg.approximate);
   return {
     key: `${vehicle} ${timeBand.name} ${approximate}`,
@@ -24,17 +24,17 @@ function getGroup(vehicle, timeBand, leg) {
     timeBand: timeBand.name,
     approximate,
   };
-}
+};
 
 /**
  * Travel time is the baseline times a learned correction: the median of actual ÷ baseline time over
  * recent legs of the same group (vehicle, time band, and road or approximate).
  */
-export function createTravelTimeModel(database) {
+export const createTravelTimeModel = (database) => {
   const queries = prepareCompletedLegQueries(database);
   const correctionsByGroup = new Map();
 
-  function getCorrection(group) {
+  const getCorrection = (group) => {
     if (!correctionsByGroup.has(group.key)) {
       const ratios = queries.listSortedRatios.all(group);
       const median = ratios[Math.floor(ratios.length / 2)];
@@ -44,17 +44,17 @@ export function createTravelTimeModel(database) {
       );
     }
     return correctionsByGroup.get(group.key);
-  }
+  };
 
   /** Returns a function from a leg to its seconds, for a departure at `at`. */
-  function createEstimator(vehicle, at) {
+  const createEstimator = (vehicle, at) => {
     const timeBand = getTimeBand(at);
     return (leg) =>
       getBaselineSeconds(leg.freeFlowSeconds, timeBand.trafficFactor) *
       getCorrection(getGroup(vehicle, timeBand, leg));
-  }
+  };
 
-  function recordLeg({ leg, vehicle, startedAt, finishedAt }) {
+  const recordLeg = ({ leg, vehicle, startedAt, finishedAt }) => {
     const timeBand = getTimeBand(startedAt);
     const baselineSeconds = getBaselineSeconds(
       leg.freeFlowSeconds,
@@ -75,7 +75,7 @@ export function createTravelTimeModel(database) {
       retainedCount: RETAINED_LEG_COUNT,
     });
     correctionsByGroup.delete(group.key);
-  }
+  };
 
   return { createEstimator, recordLeg };
-}
+};

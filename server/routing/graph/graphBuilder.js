@@ -9,7 +9,7 @@ import {
 const NO_JUNCTION = -1;
 
 /** A junction is a node where a road ends, or one that roads pass more than once. */
-function numberJunctions({ roads, nodeCoordinates }) {
+const numberJunctions = ({ roads, nodeCoordinates }) => {
   const nodeCount = nodeCoordinates.length / 2;
   const nodeJunctions = new Int32Array(nodeCount).fill(NO_JUNCTION);
   const isVisited = new Uint8Array(nodeCount);
@@ -24,7 +24,7 @@ function numberJunctions({ roads, nodeCoordinates }) {
     });
   }
   return { nodeJunctions, junctionCount };
-}
+};
 
 function* splitIntoEdges(roads, nodeJunctions) {
   for (const road of roads) {
@@ -40,7 +40,7 @@ function* splitIntoEdges(roads, nodeJunctions) {
   }
 }
 
-function allocateEdgeArrays(edges) {
+const allocateEdgeArrays = (edges) => {
   let edgeCount = 0;
   let pointCount = 0;
   for (const { nodes } of edges) {
@@ -55,9 +55,9 @@ function allocateEdgeArrays(edges) {
     edgeShapeOffsets: new Uint32Array(edgeCount + 1),
     shapeCoordinates: new Int32Array(2 * pointCount),
   };
-}
+};
 
-function measureMeters(nodes, nodeCoordinates) {
+const measureMeters = (nodes, nodeCoordinates) => {
   const points = nodes.map((node) => readPoint(nodeCoordinates, node));
   return points
     .slice(1)
@@ -66,10 +66,10 @@ function measureMeters(nodes, nodeCoordinates) {
         meters + getDistanceMeters(points[index], point),
       0,
     );
-}
+};
 
 /** Groups the arcs by source junction with a counting sort. */
-function buildAdjacency(arcTargets, junctionCount) {
+const buildAdjacency = (arcTargets, junctionCount) => {
   const junctionArcOffsets = new Uint32Array(junctionCount + 1);
   for (const junction of arcTargets) junctionArcOffsets[junction + 1]++;
   for (let junction = 0; junction < junctionCount; junction++) {
@@ -81,10 +81,10 @@ function buildAdjacency(arcTargets, junctionCount) {
     junctionArcs[nextOffsets[junction]++] = getOppositeArc(enteringArc);
   });
   return { junctionArcOffsets, junctionArcs };
-}
+};
 
 /** Builds a RoadGraph from the result of collectRoadNetwork. */
-export function buildRoadGraph(network) {
+export const buildRoadGraph = (network) => {
   const { roads, nodeCoordinates } = network;
   const { nodeJunctions, junctionCount } = numberJunctions(network);
   const arrays = allocateEdgeArrays(splitIntoEdges(roads, nodeJunctions));
@@ -108,4 +108,4 @@ export function buildRoadGraph(network) {
     arrays.edgeShapeOffsets[edge] = pointCount;
   }
   return { ...arrays, ...buildAdjacency(arrays.arcTargets, junctionCount) };
-}
+};

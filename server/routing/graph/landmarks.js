@@ -9,19 +9,18 @@ import { computeTravelTimes } from "./travelTimes.js";
 
 const LANDMARK_COUNT = 8;
 
-function findIndexOfMaximum(values) {
-  return values.reduce(
+const findIndexOfMaximum = (values) =>
+  values.reduce(
     (bestIndex, value, index) =>
       value > values[bestIndex] ? index : bestIndex,
     0,
   );
-}
 
 /**
  * Picks landmarks far from each other and returns every junction's travel time to each of them.
  * Ignoring one-way rules halves the table and keeps the times lower bounds.
  */
-export function computeLandmarkSeconds(graph, profile, seed) {
+export const computeLandmarkSeconds = (graph, profile, seed) => {
   const isOpenEitherWay = (arc) =>
     isArcOpen(graph, arc, profile) ||
     isArcOpen(graph, getOppositeArc(arc), profile);
@@ -46,13 +45,13 @@ export function computeLandmarkSeconds(graph, profile, seed) {
     });
   }
   return landmarkSeconds;
-}
+};
 
 /**
  * Returns the A* heuristic towards the road position `end`. By the triangle inequality, two points are
  * at least as far apart as the difference between their times to any landmark.
  */
-export function createLandmarkHeuristic(graph, landmarkSeconds, end) {
+export const createLandmarkHeuristic = (graph, landmarkSeconds, end) => {
   const firstOffset =
     graph.arcTargets[getBackwardArc(end.edge)] * LANDMARK_COUNT;
   const lastOffset = graph.arcTargets[getForwardArc(end.edge)] * LANDMARK_COUNT;
@@ -76,4 +75,4 @@ export function createLandmarkHeuristic(graph, landmarkSeconds, end) {
     }
     return lowerBound;
   };
-}
+};

@@ -3,14 +3,14 @@ import { computeTravelTimes } from "./travelTimes.js";
 
 const MAX_SEED_COUNT = 32;
 
-function flagReachableJunctions(graph, seed, canUseArc) {
+const flagReachableJunctions = (graph, seed, canUseArc) => {
   const travelTimes = computeTravelTimes(graph, seed, canUseArc);
   return Uint8Array.from(travelTimes, (seconds) =>
     seconds < Infinity ? 1 : 0,
   );
-}
+};
 
-function findComponent(graph, profile, seed) {
+const findComponent = (graph, profile, seed) => {
   const isReachableFromMain = flagReachableJunctions(graph, seed, (arc) =>
     isArcOpen(graph, arc, profile),
   );
@@ -21,13 +21,13 @@ function findComponent(graph, profile, seed) {
     (canReach, junction) => canReach && isReachableFromMain[junction],
   ).length;
   return { seed, size, isReachableFromMain, canReachMain };
-}
+};
 
 /**
  * Finds the main strongly connected component for `profile`: the largest among those of evenly spaced
  * seed junctions. Outside it lie fragments that the extract's border or a private road cut off.
  */
-export function findMainComponent(graph, profile) {
+export const findMainComponent = (graph, profile) => {
   const junctionCount = getJunctionCount(graph);
   const seedStep = Math.ceil(junctionCount / MAX_SEED_COUNT);
   let largest = findComponent(graph, profile, 0);
@@ -40,4 +40,4 @@ export function findMainComponent(graph, profile) {
     if (component.size > largest.size) largest = component;
   }
   return largest;
-}
+};

@@ -17,6 +17,5 @@ const CAR = {
 
 export const PROFILES = [LIGHT, CAR];
 
-export function getVehicleProfile(vehicle) {
-  return vehicle === "car" || vehicle === "van" ? CAR : LIGHT;
-}
+export const getVehicleProfile = (vehicle) =>
+  vehicle === "car" || vehicle === "van" ? CAR : LIGHT;

@@ -24,21 +24,21 @@ export const getArcSource = (graph, arc) =>
 export const isArcOpen = (graph, arc, profile) =>
   (graph.arcProfiles[arc] & profile.mask) !== 0;
 
-export function listOpenArcs(graph, edge, profile) {
-  return [getForwardArc(edge), getBackwardArc(edge)].filter((arc) =>
+export const listOpenArcs = (graph, edge, profile) =>
+  [getForwardArc(edge), getBackwardArc(edge)].filter((arc) =>
     isArcOpen(graph, arc, profile),
   );
-}
 
 /** Reads point `index` from an array of interleaved microdegree latitudes and longitudes. */
-export function readPoint(coordinates, index) {
-  return {
-    lat: coordinates[2 * index] / MICRODEGREES_PER_DEGREE,
-    lng: coordinates[2 * index + 1] / MICRODEGREES_PER_DEGREE,
-  };
-}
+export const readPoint = (coordinates, index) => ({
+  lat: coordinates[2 * index] / MICRODEGREES_PER_DEGREE,
+  lng: coordinates[2 * index + 1] / MICRODEGREES_PER_DEGREE,
+});
 
-export function listEdgePoints({ edgeShapeOffsets, shapeCoordinates }, edge) {
+export const listEdgePoints = (
+  { edgeShapeOffsets, shapeCoordinates },
+  edge,
+) => {
   const points = [];
   for (
     let index = edgeShapeOffsets[edge];
@@ -48,4 +48,4 @@ export function listEdgePoints({ edgeShapeOffsets, shapeCoordinates }, edge) {
     points.push(readPoint(shapeCoordinates, index));
   }
   return points;
-}
+};

@@ -16,7 +16,7 @@ import { PROFILES } from "./profiles.js";
  * @property {Float32Array} landmarkSeconds
  */
 
-function buildEdgeIndex({ edgeMeters, edgeShapeOffsets, shapeCoordinates }) {
+const buildEdgeIndex = ({ edgeMeters, edgeShapeOffsets, shapeCoordinates }) => {
   const edgeIndex = new Flatbush(edgeMeters.length, undefined, Int32Array);
   for (let edge = 0; edge < edgeMeters.length; edge++) {
     const latitudes = [];
@@ -38,9 +38,9 @@ function buildEdgeIndex({ edgeMeters, edgeShapeOffsets, shapeCoordinates }) {
   }
   edgeIndex.finish();
   return new Uint8Array(edgeIndex.data);
-}
+};
 
-function buildProfileTables(graph, profile) {
+const buildProfileTables = (graph, profile) => {
   const { seed, isReachableFromMain, canReachMain } = findMainComponent(
     graph,
     profile,
@@ -50,10 +50,10 @@ function buildProfileTables(graph, profile) {
     canReachMain,
     landmarkSeconds: computeLandmarkSeconds(graph, profile, seed),
   };
-}
+};
 
 /** Builds a RoadMap from the result of collectRoadNetwork. */
-export function buildRoadMap(network) {
+export const buildRoadMap = (network) => {
   const graph = buildRoadGraph(network);
   return {
     graph,
@@ -65,4 +65,4 @@ export function buildRoadMap(network) {
       ]),
     ),
   };
-}
+};

@@ -13,7 +13,7 @@ const ARRAY_TYPES = { Uint8Array, Uint32Array, Int32Array, Float32Array };
 const alignOffset = (offset) =>
   Math.ceil(offset / ALIGNMENT_BYTES) * ALIGNMENT_BYTES;
 
-export function encodeRoadMap(roadMap) {
+export const encodeRoadMap = (roadMap) => {
   const sections = [];
   let bodyLength = 0;
   const header = JSON.stringify(roadMap, (key, value) => {
@@ -39,9 +39,9 @@ export function encodeRoadMap(roadMap) {
     CHECKSUM_OFFSET,
   );
   return buffer;
-}
+};
 
-export function decodeRoadMap(buffer) {
+export const decodeRoadMap = (buffer) => {
   if (buffer.toString("utf8", 0, SIGNATURE.length) !== SIGNATURE) {
     throw new Error(`expected the signature ${SIGNATURE}`);
   }
@@ -65,4 +65,4 @@ export function decodeRoadMap(buffer) {
           )
         : value,
   );
-}
+};

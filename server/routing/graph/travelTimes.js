@@ -2,7 +2,7 @@ import FlatQueue from "flatqueue";
 import { getArcEdge, getJunctionCount } from "./roadGraph.js";
 
 /** Free-flow seconds from `source` to every junction (Dijkstra), and Infinity where there is no path. */
-export function computeTravelTimes(graph, source, canUseArc) {
+export const computeTravelTimes = (graph, source, canUseArc) => {
   const { junctionArcOffsets, junctionArcs, arcTargets, edgeSeconds } = graph;
   const seconds = new Float64Array(getJunctionCount(graph)).fill(Infinity);
   const queue = new FlatQueue();
@@ -28,4 +28,4 @@ export function computeTravelTimes(graph, source, canUseArc) {
     }
   }
   return seconds;
-}
+};

@@ -7,7 +7,7 @@ import { collectRoadNetwork } from "./roadNetwork.js";
 const PASS_COUNT = 2;
 const CHUNK_BYTES = 128 * 1024;
 
-async function parseExtract(extractPath, visitElement, onChunk) {
+const parseExtract = async (extractPath, visitElement, onChunk) => {
   // OSMTransform throws from write() on bad input. Piped from a stream, that is an uncaught exception;
   // fed from a generator, it rejects the pipeline.
   async function* readChunks() {
@@ -21,13 +21,13 @@ async function parseExtract(extractPath, visitElement, onChunk) {
   await pipeline(readChunks, new OSMTransform(), async (batches) => {
     for await (const elements of batches) elements.forEach(visitElement);
   });
-}
+};
 
 /**
  * Reads the road network of an .osm.pbf file, calling `onProgress` with a fraction from 0 to 1.
  * Rejects with a message for the operator when the file is unreadable, broken or has no roads.
  */
-export async function readRoadNetwork(extractPath, onProgress = () => {}) {
+export const readRoadNetwork = async (extractPath, onProgress = () => {}) => {
   let readBytes = 0;
   const network = await collectRoadNetwork(async (visitElement) => {
     try {
@@ -48,4 +48,4 @@ export async function readRoadNetwork(extractPath, onProgress = () => {}) {
   if (network.roads.length === 0)
     throw new Error(`${extractPath} contains no drivable roads.`);
   return network;
-}
+};

@@ -49,17 +49,16 @@ const DIRECTIONS_BY_ONEWAY_VALUE = new Map([
   ["reversible", { forward: false, backward: false }],
 ]);
 
-function findFirstTag(tags, keys) {
-  return keys.map((key) => tags[key]).find((value) => value !== undefined);
-}
+const findFirstTag = (tags, keys) =>
+  keys.map((key) => tags[key]).find((value) => value !== undefined);
 
-function hasAccess(tags, profile, defaultAccess) {
+const hasAccess = (tags, profile, defaultAccess) => {
   const access =
     findFirstTag(tags, [...profile.transportModes, "access"]) ?? defaultAccess;
   return access.split(";").some((value) => ALLOWED_ACCESS.has(value.trim()));
-}
+};
 
-function getDirections(tags, profile) {
+const getDirections = (tags, profile) => {
   const isImplied =
     tags.junction === "roundabout" ||
     tags.junction === "circular" ||
@@ -70,10 +69,10 @@ function getDirections(tags, profile) {
   ];
   const oneway = findFirstTag(tags, keys) ?? (isImplied ? "yes" : "no");
   return DIRECTIONS_BY_ONEWAY_VALUE.get(oneway) ?? TWO_WAY;
-}
+};
 
 /** Interprets a way's tags. Returns null unless some profile may drive the way. */
-export function getRoadAttributes(tags) {
+export const getRoadAttributes = (tags) => {
   const roadClass = tags.highway?.replace(/_link$/, "");
   if (!FREE_FLOW_KMH_BY_CLASS.has(roadClass) || tags.area === "yes")
     return null;
@@ -98,11 +97,11 @@ export function getRoadAttributes(tags) {
     forwardProfiles,
     backwardProfiles,
   };
-}
+};
 
 /** True for a node that no profile may pass, such as a bollard or a private gate. */
-export function isClosedBarrier(tags) {
+export const isClosedBarrier = (tags) => {
   if (!tags.barrier) return false;
   const defaultAccess = FIXED_BARRIERS.has(tags.barrier) ? "no" : "yes";
   return !PROFILES.some((profile) => hasAccess(tags, profile, defaultAccess));
-}
+};

@@ -6,11 +6,11 @@ import { readRoadNetwork } from "./extractReader.js";
 const READING_FRACTION = 0.75;
 
 /** Imports an extract and returns its RoadMap. The stored map changes only when every stage succeeds. */
-export async function importRoads({
+export const importRoads = async ({
   extractPath,
   dataDirectory,
   onProgress = () => {},
-}) {
+}) => {
   const network = await readRoadNetwork(extractPath, (fraction) =>
     onProgress(fraction * READING_FRACTION, "Reading the extract"),
   );
@@ -19,4 +19,4 @@ export async function importRoads({
   saveRoadMap(dataDirectory, roadMap);
   onProgress(1, "Done");
   return roadMap;
-}
+};

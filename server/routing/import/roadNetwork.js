@@ -2,7 +2,7 @@ import { MICRODEGREES_PER_DEGREE } from "../graph/roadGraph.js";
 import { getRoadAttributes, isClosedBarrier } from "./osmTags.js";
 
 // A sorted typed array holds ten million ids in 80 MB; a Map would take several times that.
-function listSortedNodeIds(ways) {
+const listSortedNodeIds = (ways) => {
   const nodeIds = new Float64Array(
     ways.reduce((count, way) => count + way.nodeIds.length, 0),
   );
@@ -18,10 +18,10 @@ function listSortedNodeIds(ways) {
       nodeIds[uniqueCount++] = nodeId;
   }
   return nodeIds.subarray(0, uniqueCount);
-}
+};
 
 /** Binary search. Returns -1 when `nodeId` is absent. */
-function findNodeIndex(sortedNodeIds, nodeId) {
+const findNodeIndex = (sortedNodeIds, nodeId) => {
   let low = 0;
   let high = sortedNodeIds.length - 1;
   while (low < high) {
@@ -30,17 +30,17 @@ function findNodeIndex(sortedNodeIds, nodeId) {
     else high = middle;
   }
   return sortedNodeIds[low] === nodeId ? low : -1;
-}
+};
 
 /** Cuts a way at each closed barrier, and at each node that the extract's border clipped off. */
-function splitAtImpassableNodes(nodes, isPassable) {
+const splitAtImpassableNodes = (nodes, isPassable) => {
   const parts = [[]];
   for (const node of nodes) {
     if (isPassable[node]) parts.at(-1).push(node);
     else parts.push([]);
   }
   return parts.filter((part) => part.length >= 2);
-}
+};
 
 /**
  * Collects the drivable roads of an OpenStreetMap data set as `{roads: [{attributes, nodes}],
@@ -49,7 +49,7 @@ function splitAtImpassableNodes(nodes, isPassable) {
  * `forEachElement(visit)` is called twice: for the ways, then for only the nodes that they use. Most
  * nodes of an extract belong to buildings and are never held in memory.
  */
-export async function collectRoadNetwork(forEachElement) {
+export const collectRoadNetwork = async (forEachElement) => {
   const ways = [];
   await forEachElement(({ type, tags, refs }) => {
     const attributes = type === "way" && tags && getRoadAttributes(tags);
@@ -77,4 +77,4 @@ export async function collectRoadNetwork(forEachElement) {
     }));
   });
   return { roads, nodeCoordinates };
-}
+};

@@ -4,7 +4,7 @@ import { appendStop, isBetterRun, listStops, startRun } from "./run.js";
  * Extends each state by one stop. Of the runs that have visited the same stops, ended at the same
  * location and missed as many deadlines, only the earliest can lead to the optimum.
  */
-function expandStates(problem, states) {
+const expandStates = (problem, states) => {
   const bestByKey = new Map();
   for (const state of states) {
     problem.stopsByJob.forEach((jobStops, jobIndex) => {
@@ -23,10 +23,10 @@ function expandStates(problem, states) {
     });
   }
   return [...bestByKey.values()];
-}
+};
 
 /** The optimal order of stops, by dynamic programming. The work triples with each job. */
-export function findExactStopOrder(problem) {
+export const findExactStopOrder = (problem) => {
   const stops = problem.stopsByJob.flat();
   let states = [
     {
@@ -41,4 +41,4 @@ export function findExactStopOrder(problem) {
   return listStops(
     runs.reduce((best, run) => (isBetterRun(run, best) ? run : best)),
   );
-}
+};

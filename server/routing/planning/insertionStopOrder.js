@@ -6,11 +6,11 @@ const MAX_JOBS_TO_IMPROVE = 15;
 const IMPROVEMENT_PASS_COUNT = 2;
 
 /** Returns `stops` with `jobStops` merged in at their best indexes. Both keep their own order. */
-function insertJob(problem, stops, jobStops) {
+const insertJob = (problem, stops, jobStops) => {
   const firstInsertionIndex = stops.length - INSERTION_WINDOW_STOPS;
   let bestRun = null;
 
-  function searchMerges(run, stopIndex, jobStopIndex) {
+  const searchMerges = (run, stopIndex, jobStopIndex) => {
     // A run's cost only grows, so a prefix that is no better than bestRun is pruned.
     if (!run || !isBetterRun(run, bestRun)) return;
     const hasStop = stopIndex < stops.length;
@@ -30,17 +30,17 @@ function insertJob(problem, stops, jobStops) {
         jobStopIndex + 1,
       );
     }
-  }
+  };
 
   searchMerges(startRun(problem, [...stops, ...jobStops]), 0, 0);
   return listStops(bestRun);
-}
+};
 
 /**
  * A good order of stops by cheapest insertion; later passes remove and reinsert each job.
  * `problem.stopsByJob` must list urgent jobs first.
  */
-export function findInsertionStopOrder(problem) {
+export const findInsertionStopOrder = (problem) => {
   const canImprove = problem.stopsByJob.length <= MAX_JOBS_TO_IMPROVE;
   const passCount = 1 + (canImprove ? IMPROVEMENT_PASS_COUNT : 0);
   let stops = [];
@@ -51,4 +51,4 @@ export function findInsertionStopOrder(problem) {
     }
   }
   return stops;
-}
+};

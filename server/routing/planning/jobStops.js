@@ -1,17 +1,14 @@
 // Breaks ties between runs of equal cost: urgent jobs first, then the earliest deadline.
-function compareJobs(first, second) {
-  return (
-    Number(second.isUrgent) - Number(first.isUrgent) ||
-    first.deadlineAt - second.deadlineAt
-  );
-}
+const compareJobs = (first, second) =>
+  Number(second.isUrgent) - Number(first.isUrgent) ||
+  first.deadlineAt - second.deadlineAt;
 
 /** Lists each job's remaining stops and the distinct locations they use. Location 0 is `start`. */
-export function listJobStops(start, jobs) {
+export const listJobStops = (start, jobs) => {
   const locations = [start];
   const locationIndexesByKey = new Map();
 
-  function createStop({ orderId, isUrgent }, step, point, deadlineAt) {
+  const createStop = ({ orderId, isUrgent }, step, point, deadlineAt) => {
     const key = `${point.lat} ${point.lng}`;
     if (!locationIndexesByKey.has(key)) {
       locationIndexesByKey.set(key, locations.length);
@@ -25,7 +22,7 @@ export function listJobStops(start, jobs) {
       isUrgent,
       deadlineAt,
     };
-  }
+  };
 
   const stopsByJob = jobs.toSorted(compareJobs).map((job) => {
     const delivery = createStop(job, "delivery", job.drop, job.deadlineAt);
@@ -34,4 +31,4 @@ export function listJobStops(start, jobs) {
       : [delivery];
   });
   return { locations, stopsByJob };
-}
+};

@@ -13,22 +13,20 @@
  */
 
 /** The empty run that is to visit `stops`. */
-export function startRun(problem, stops) {
-  return {
-    previous: null,
-    stop: null,
-    locationIndex: 0,
-    arrivesAt: problem.startAt,
-    missedCount: 0,
-    pendingUrgentCount: stops.filter((stop) => stop.isUrgent).length,
-  };
-}
+export const startRun = (problem, stops) => ({
+  previous: null,
+  stop: null,
+  locationIndex: 0,
+  arrivesAt: problem.startAt,
+  missedCount: 0,
+  pendingUrgentCount: stops.filter((stop) => stop.isUrgent).length,
+});
 
 /**
  * Returns `run` extended by `stop`, or null when that would put it ahead of an urgent stop. A stop at
  * the rider's current site is exempt, because deferring it would add a second visit to that site.
  */
-export function appendStop(problem, run, stop) {
+export const appendStop = (problem, run, stop) => {
   const transition = problem.transitions[run.locationIndex][stop.locationIndex];
   if (run.pendingUrgentCount > 0 && !stop.isUrgent && !transition.isSameSite)
     return null;
@@ -42,19 +40,19 @@ export function appendStop(problem, run, stop) {
     missedCount: run.missedCount + (arrivesAt > stop.deadlineAt ? 1 : 0),
     pendingUrgentCount: run.pendingUrgentCount - (stop.isUrgent ? 1 : 0),
   };
-}
+};
 
 /** Fewest missed deadlines, then least time. Any run is better than none. */
-export function isBetterRun(run, other) {
+export const isBetterRun = (run, other) => {
   if (!other) return true;
   if (run.missedCount !== other.missedCount)
     return run.missedCount < other.missedCount;
   return run.arrivesAt < other.arrivesAt;
-}
+};
 
-export function listStops(run) {
+export const listStops = (run) => {
   const stops = [];
   for (let prefix = run; prefix.stop; prefix = prefix.previous)
     stops.push(prefix.stop);
   return stops.reverse();
-}
+};

@@ -11,20 +11,20 @@ const MAX_ROUTED_LOCATIONS = 12;
 const SAME_SITE_METERS = 100;
 const HANDOVER_SECONDS = 2 * 60;
 
-function getTransition({ from, to, travelSeconds, startsAtStop }) {
+const getTransition = ({ from, to, travelSeconds, startsAtStop }) => {
   const isSameSite = getDistanceMeters(from, to) <= SAME_SITE_METERS;
   const handoverSeconds = startsAtStop && !isSameSite ? HANDOVER_SECONDS : 0;
   // At least one second, because clients sort a run's stops by arrival time.
   const seconds = Math.max(1, handoverSeconds + Math.round(travelSeconds));
   return { milliseconds: seconds * 1000, isSameSite };
-}
+};
 
 /**
  * Returns `planRun({start, at, vehicle, jobs})`, which gives `[{orderId, step, arrivesAt}]`: each pickup
  * before its delivery, urgent jobs first, then fewest missed deadlines, then least time.
  */
-export function createRunPlanner({ findLeg, travelTimeModel }) {
-  function orderStops({ start, at, vehicle, jobs }) {
+export const createRunPlanner = ({ findLeg, travelTimeModel }) => {
+  const orderStops = ({ start, at, vehicle, jobs }) => {
     const { locations, stopsByJob } = listJobStops(start, jobs);
     if (jobs.length <= 1) return stopsByJob.flat();
 
@@ -49,7 +49,7 @@ export function createRunPlanner({ findLeg, travelTimeModel }) {
         ? findExactStopOrder
         : findInsertionStopOrder;
     return findStopOrder({ startAt: at, stopsByJob, transitions });
-  }
+  };
 
   return function planRun({ start, at, vehicle, jobs }) {
     const stops = orderStops({ start, at, vehicle, jobs });
@@ -71,4 +71,4 @@ export function createRunPlanner({ findLeg, travelTimeModel }) {
       return { orderId, step, arrivesAt };
     });
   };
-}
+};

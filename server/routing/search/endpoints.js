@@ -14,7 +14,7 @@ import {
 const getFractionAlongArc = (position, arc) =>
   isForwardArc(arc) ? position.fraction : 1 - position.fraction;
 
-function listLinks(graph, profile, edge, getFraction, getJunction) {
+const listLinks = (graph, profile, edge, getFraction, getJunction) => {
   const links = [];
   for (const arc of [getForwardArc(edge), getBackwardArc(edge)]) {
     const fraction = getFraction(arc);
@@ -29,9 +29,9 @@ function listLinks(graph, profile, edge, getFraction, getJunction) {
     }
   }
   return links;
-}
+};
 
-export function listDepartureLinks(graph, profile, start) {
+export const listDepartureLinks = (graph, profile, start) => {
   const getFraction = (arc) => 1 - getFractionAlongArc(start, arc);
   return listLinks(
     graph,
@@ -40,19 +40,19 @@ export function listDepartureLinks(graph, profile, start) {
     getFraction,
     (arc) => graph.arcTargets[arc],
   );
-}
+};
 
-export function listArrivalLinks(graph, profile, end) {
+export const listArrivalLinks = (graph, profile, end) => {
   const getFraction = (arc) => getFractionAlongArc(end, arc);
   return listLinks(graph, profile, end.edge, getFraction, (arc) =>
     getArcSource(graph, arc),
   );
-}
+};
 
 /** The link from `start` to `end` that passes no junction, or undefined when there is none. */
-export function findDirectLink(graph, profile, start, end) {
+export const findDirectLink = (graph, profile, start, end) => {
   if (start.edge !== end.edge) return undefined;
   const getFraction = (arc) =>
     getFractionAlongArc(end, arc) - getFractionAlongArc(start, arc);
   return listLinks(graph, profile, start.edge, getFraction, () => null)[0];
-}
+};

@@ -5,13 +5,13 @@ import {
 } from "../graph/roadGraph.js";
 
 /** How many of the arc's `pointCount` shape points come before `position`, in driving order. */
-function countPointsBefore(position, arc, pointCount) {
+const countPointsBefore = (position, arc, pointCount) => {
   const countAlongEdge = position.segmentIndex + 1;
   return isForwardArc(arc) ? countAlongEdge : pointCount - countAlongEdge;
-}
+};
 
 /** The points of a path along `arcs`, from the RoadPosition `start` to the RoadPosition `end`. */
-export function listPathPoints(graph, { arcs, start, end }) {
+export const listPathPoints = (graph, { arcs, start, end }) => {
   const pathPoints = [start.point];
   arcs.forEach((arc, index) => {
     const points = listEdgePoints(graph, getArcEdge(arc));
@@ -27,4 +27,4 @@ export function listPathPoints(graph, { arcs, start, end }) {
   });
   pathPoints.push(end.point);
   return pathPoints;
-}
+};

@@ -17,7 +17,7 @@ import {
  * It gives `{arcs, meters, seconds}`, or null when there is no path. The first and last arcs are
  * driven only in part.
  */
-export function createPathSearch({ graph, profileTables }) {
+export const createPathSearch = ({ graph, profileTables }) => {
   const {
     junctionArcOffsets,
     junctionArcs,
@@ -33,23 +33,23 @@ export function createPathSearch({ graph, profileTables }) {
   const reachedJunctions = [];
   const queue = new FlatQueue();
 
-  function resetSearch() {
+  const resetSearch = () => {
     for (const junction of reachedJunctions)
       junctionSeconds[junction] = Infinity;
     reachedJunctions.length = 0;
     queue.clear();
-  }
+  };
 
-  function relaxArc(arc, seconds, getLowerBound) {
+  const relaxArc = (arc, seconds, getLowerBound) => {
     const junction = arcTargets[arc];
     if (seconds >= junctionSeconds[junction]) return;
     reachedJunctions.push(junction);
     junctionSeconds[junction] = seconds;
     enteringArcs[junction] = arc;
     queue.push(junction, seconds + getLowerBound(junction));
-  }
+  };
 
-  function tracePath(departures, arrival) {
+  const tracePath = (departures, arrival) => {
     const arcs = [arrival.arc];
     let meters = arrival.meters;
     let junction = arrival.junction;
@@ -66,7 +66,7 @@ export function createPathSearch({ graph, profileTables }) {
       meters,
       seconds: junctionSeconds[arrival.junction] + arrival.seconds,
     };
-  }
+  };
 
   return function findPath(start, end, profile) {
     const { landmarkSeconds, isReachableFromMain } =
@@ -118,4 +118,4 @@ export function createPathSearch({ graph, profileTables }) {
         }
       : null;
   };
-}
+};

@@ -10,18 +10,18 @@ const OFF_ROAD_METERS_PER_SECOND = 20 / 3.6;
 const ARRIVAL_METERS = 25;
 
 /** Returns `findRoadLeg(from, to, profile)`, which gives null when the map cannot join the two points. */
-export function createRoadRouter(roadMap) {
+export const createRoadRouter = (roadMap) => {
   const { graph, profileTables } = roadMap;
   const snapToRoad = createSnapper(roadMap);
   const findPath = createPathSearch(roadMap);
 
-  function findSnappedPath({
+  const findSnappedPath = ({
     from,
     to,
     profile,
     canDepartOn = () => true,
     canArriveOn = () => true,
-  }) {
+  }) => {
     const start = snapToRoad(from, (edge) =>
       listOpenArcs(graph, edge, profile).some(canDepartOn),
     );
@@ -30,15 +30,15 @@ export function createRoadRouter(roadMap) {
     );
     const path = start && end && findPath(start, end, profile);
     return path && { ...path, start, end };
-  }
+  };
 
   /** For an end whose nearest road is a disconnected fragment, such as a lane behind a private gate. */
-  function findPathViaMainComponent(from, to, profile) {
+  const findPathViaMainComponent = (from, to, profile) => {
     const { canReachMain, isReachableFromMain } = profileTables[profile.name];
     const canDepartOn = (arc) => canReachMain[graph.arcTargets[arc]];
     const canArriveOn = (arc) => isReachableFromMain[getArcSource(graph, arc)];
     return findSnappedPath({ from, to, profile, canDepartOn, canArriveOn });
-  }
+  };
 
   return function findRoadLeg(from, to, profile) {
     const path =
@@ -68,4 +68,4 @@ export function createRoadRouter(roadMap) {
       listPoints: () => [from, ...listPathPoints(graph, path), to],
     };
   };
-}
+};

@@ -15,7 +15,7 @@ const SEARCH_RADII_METERS = [40, 150, 500];
  */
 
 /** Finds the position on `edge` nearest to `origin`, on a plane in meters centred on `origin`. */
-function projectOntoEdge(graph, edge, origin, metersPerLongitudeDegree) {
+const projectOntoEdge = (graph, edge, origin, metersPerLongitudeDegree) => {
   const vertices = listEdgePoints(graph, edge).map(({ lat, lng }) => ({
     east: (lng - origin.lng) * metersPerLongitudeDegree,
     north: (lat - origin.lat) * METERS_PER_DEGREE,
@@ -50,10 +50,10 @@ function projectOntoEdge(graph, edge, origin, metersPerLongitudeDegree) {
     },
     offRoadMeters: nearest.projection.distance,
   };
-}
+};
 
 /** Finds the point of the segment from `start` to `end` that is nearest to the plane's origin. */
-function projectOntoSegment(start, end) {
+const projectOntoSegment = (start, end) => {
   const deltaEast = end.east - start.east;
   const deltaNorth = end.north - start.north;
   const squaredLength = deltaEast ** 2 + deltaNorth ** 2;
@@ -71,10 +71,10 @@ function projectOntoSegment(start, end) {
     distance: Math.sqrt(east ** 2 + north ** 2),
     length: Math.sqrt(squaredLength),
   };
-}
+};
 
 /** Returns `snapToRoad(point, isUsableEdge)`, which gives the nearest RoadPosition, or null off the map. */
-export function createSnapper({ graph, edgeIndexBytes }) {
+export const createSnapper = ({ graph, edgeIndexBytes }) => {
   const edgeIndex = Flatbush.from(
     edgeIndexBytes.buffer,
     edgeIndexBytes.byteOffset,
@@ -103,4 +103,4 @@ export function createSnapper({ graph, edgeIndexBytes }) {
     }
     return null;
   };
-}
+};

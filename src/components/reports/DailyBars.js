@@ -14,10 +14,10 @@ const BAR_FILL_RATIO = 0.62;
 const LABEL_WIDTH = 64;
 
 /** A month has no room for a label on every bar, so it is labelled once a week. */
-function getAxisLabel(date, index, dayCount) {
+const getAxisLabel = (date, index, dayCount) => {
   if (dayCount <= DAYS_PER_WEEK) return formatWeekday(date);
   return index % DAYS_PER_WEEK === 3 ? formatShortDate(date) : "";
-}
+};
 
 // A fixed width lets a label overflow its bar, which the library would truncate it to.
 const renderLabel = (text, textProps) => (

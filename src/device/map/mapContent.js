@@ -7,15 +7,15 @@ const MIN_SPAN_DEGREES = 0.008;
 const SPAN_MULTIPLIER = 1.8;
 
 /** Returns each polygon of a GeoJSON Polygon or MultiPolygon as `[outline, ...holes]`. */
-export function listPolygonRings({ type, coordinates }) {
+export const listPolygonRings = ({ type, coordinates }) => {
   const parts = type === "MultiPolygon" ? coordinates : [coordinates];
   return parts.map((rings) =>
     rings.map((ring) => ring.map(([lng, lat]) => ({ lat, lng }))),
   );
-}
+};
 
 /** Names a marker's image, and the point of that image (0 to 1) that sits on its position. */
-export function describeMarker({ kind, stale }) {
+export const describeMarker = ({ kind, stale }) => {
   if (kind !== "rider")
     return { imageName: kind, anchor: { x: 0.5, y: 0.95 }, zIndex: 1 };
   return {
@@ -23,17 +23,17 @@ export function describeMarker({ kind, stale }) {
     anchor: { x: 0.5, y: 0.5 },
     zIndex: 2,
   };
-}
+};
 
-function computePaddedRange(values) {
+const computePaddedRange = (values) => {
   // Spreading a district's thousands of vertices into Math.min can overflow the stack.
   const minimum = values.reduce((lowest, value) => Math.min(lowest, value));
   const maximum = values.reduce((highest, value) => Math.max(highest, value));
   const span = Math.max(maximum - minimum, MIN_SPAN_DEGREES) * SPAN_MULTIPLIER;
   return [(minimum + maximum - span) / 2, (minimum + maximum + span) / 2];
-}
+};
 
-export function computeContentBounds({ markers, polygons, route }) {
+export const computeContentBounds = ({ markers, polygons, route }) => {
   const points = [
     ...markers,
     ...polygons.flatMap(({ polygon }) => listPolygonRings(polygon).flat(2)),
@@ -43,18 +43,16 @@ export function computeContentBounds({ markers, polygons, route }) {
   const [south, north] = computePaddedRange(points.map(({ lat }) => lat));
   const [west, east] = computePaddedRange(points.map(({ lng }) => lng));
   return { south, west, north, east };
-}
+};
 
-function joinContentIds({ markers, polygons }) {
-  return [...markers, ...polygons].map(({ id }) => id).join();
-}
+const joinContentIds = ({ markers, polygons }) =>
+  [...markers, ...polygons].map(({ id }) => id).join();
 
-function isWithinBounds({ lat, lng }, { south, west, north, east }) {
-  return lat >= south && lat <= north && lng >= west && lng <= east;
-}
+const isWithinBounds = ({ lat, lng }, { south, west, north, east }) =>
+  lat >= south && lat <= north && lng >= west && lng <= east;
 
 /** A user's own pan and zoom are kept unless the content changes or a marker moves out of view. */
-export function needsFraming(previousContent, content, visibleBounds) {
+export const needsFraming = (previousContent, content, visibleBounds) => {
   if (
     !previousContent ||
     joinContentIds(previousContent) !== joinContentIds(content)
@@ -65,4 +63,4 @@ export function needsFraming(previousContent, content, visibleBounds) {
     const hasMoved = marker.lat !== lat || marker.lng !== lng;
     return hasMoved && !isWithinBounds(marker, visibleBounds);
   });
-}
+};

@@ -5,7 +5,7 @@ import { computeContentBounds, needsFraming } from "./mapContent.js";
  * Calls `fitBounds` whenever `content` needs framing, once `isReady` is true. Returns the function
  * through which the map reports its visible bounds after each pan or zoom.
  */
-export function useMapFraming({ content, isReady, fitBounds }) {
+export const useMapFraming = ({ content, isReady, fitBounds }) => {
   const previousContentRef = useRef(null);
   const visibleBoundsRef = useRef(null);
 
@@ -27,4 +27,4 @@ export function useMapFraming({ content, isReady, fitBounds }) {
   return useCallback((bounds) => {
     visibleBoundsRef.current = bounds;
   }, []);
-}
+};

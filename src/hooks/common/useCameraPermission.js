@@ -3,7 +3,7 @@ import { device } from "../../device/index.js";
 import { useIsAppActive } from "./useIsAppActive.js";
 
 /** Prompts on first use. Returns `[permission, requestPermission]`; `permission` starts as null. */
-export function useCameraPermission() {
+export const useCameraPermission = () => {
   const [permission, requestPermission, refreshPermission] =
     device.camera.usePermission();
   const isAppActive = useIsAppActive();
@@ -19,4 +19,4 @@ export function useCameraPermission() {
   }, [isAppActive, refreshPermission]);
 
   return [permission, requestPermission];
-}
+};

@@ -3,7 +3,7 @@ import { useCallback, useSyncExternalStore } from "react";
 import { getServerNow } from "../../services/serverClock.js";
 
 /** Evaluates `selector(serverNow)`, a primitive, every `intervalMs`, and re-renders when it changes. */
-export function useClockSelector(selector, intervalMs = SECOND_MS) {
+export const useClockSelector = (selector, intervalMs = SECOND_MS) => {
   const subscribeToClock = useCallback(
     (listener) => {
       const timer = setInterval(listener, intervalMs);
@@ -12,4 +12,4 @@ export function useClockSelector(selector, intervalMs = SECOND_MS) {
     [intervalMs],
   );
   return useSyncExternalStore(subscribeToClock, () => selector(getServerNow()));
-}
+};

@@ -6,13 +6,13 @@ import { isShownOnFields, setServerErrors } from "../../utils/formErrors.js";
  * `submit` validates `form`, then calls `mutationFn(values)`. Field errors from the server are set
  * on the form; any other failure is returned as `error`, for an ErrorNotice.
  */
-export function useFormSubmit({
+export const useFormSubmit = ({
   form,
   mutationFn,
   onSuccess,
   onError,
   onInvalid,
-}) {
+}) => {
   // A second tap can arrive before `isPending` has rendered.
   const isSubmitting = useRef(false);
 
@@ -39,4 +39,4 @@ export function useFormSubmit({
     isPending: mutation.isPending,
     error: isShownOnFields(form, mutation.error) ? null : mutation.error,
   };
-}
+};

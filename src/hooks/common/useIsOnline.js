@@ -1,7 +1,4 @@
 import { useConnectivityStore } from "../../stores/connectivityStore.js";
 
-export function useIsOnline() {
-  return useConnectivityStore(
-    (connectivity) => connectivity.status === "online",
-  );
-}
+export const useIsOnline = () =>
+  useConnectivityStore((connectivity) => connectivity.status === "online");

@@ -1,11 +1,10 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
 
 /** `fetchPage(cursor)` resolves to `{items, nextCursor}`. `cursor` is undefined for the first page. */
-export function usePagedQuery({ fetchPage, ...queryOptions }) {
-  return useInfiniteQuery({
+export const usePagedQuery = ({ fetchPage, ...queryOptions }) =>
+  useInfiniteQuery({
     queryFn: ({ pageParam }) => fetchPage(pageParam),
     initialPageParam: undefined,
     getNextPageParam: (page) => page.nextCursor,
     ...queryOptions,
   });
-}

@@ -2,7 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useRef } from "react";
 
 /** Returns a ScrollView ref that scrolls to the top each time `contentKey` changes. */
-export function useScrollReset(contentKey) {
+export const useScrollReset = (contentKey) => {
   const scrollRef = useRef(null);
   const shownKeyRef = useRef(contentKey);
   // A covered screen has no layout and ignores scrollTo, so the reset waits for focus.
@@ -15,4 +15,4 @@ export function useScrollReset(contentKey) {
   }, [contentKey, isFocused]);
 
   return scrollRef;
-}
+};

@@ -5,9 +5,8 @@ import { useClockSelector } from "./useClockSelector.js";
 const CHECK_INTERVAL_MS = 250;
 
 /** Counts down to `expiresAt`, in epoch milliseconds on the phone's clock. */
-export function useSecondsLeft(expiresAt) {
-  return useClockSelector(
+export const useSecondsLeft = (expiresAt) =>
+  useClockSelector(
     () => Math.max(0, Math.ceil((expiresAt - Date.now()) / SECOND_MS)),
     CHECK_INTERVAL_MS,
   );
-}

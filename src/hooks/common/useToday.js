@@ -2,6 +2,4 @@ import { toColomboDate } from "@labpalam/rules";
 import { useClockSelector } from "./useClockSelector.js";
 
 /** Returns the Colombo date as YYYY-MM-DD, and re-renders at midnight. */
-export function useToday() {
-  return useClockSelector(toColomboDate);
-}
+export const useToday = () => useClockSelector(toColomboDate);

@@ -2,8 +2,8 @@ import { useMutation } from "@tanstack/react-query";
 import { joinNetwork, NETWORK_KEYS } from "../../services/networkService.js";
 import { queryClient } from "../../services/queryClient.js";
 
-export function useJoinNetwork(networkId) {
-  return useMutation({
+export const useJoinNetwork = (networkId) =>
+  useMutation({
     mutationFn: () => joinNetwork(networkId),
     onSuccess: ({ status, reason }) => {
       const applyDecision = (network) =>
@@ -16,4 +16,3 @@ export function useJoinNetwork(networkId) {
       queryClient.invalidateQueries({ queryKey: NETWORK_KEYS.all });
     },
   });
-}

@@ -1,9 +1,8 @@
 import { useQuery } from "@tanstack/react-query";
 import { listNetworks, NETWORK_KEYS } from "../../services/networkService.js";
 
-export function useNetworks() {
-  return useQuery({
+export const useNetworks = () =>
+  useQuery({
     queryKey: NETWORK_KEYS.list,
     queryFn: () => listNetworks(),
   });
-}

@@ -6,10 +6,9 @@ import {
 import { queryClient } from "../../services/queryClient.js";
 
 /** `mutate(ids)` marks those notifications as read, and `mutate()` marks them all. */
-export function useMarkNotificationsRead() {
-  return useMutation({
+export const useMarkNotificationsRead = () =>
+  useMutation({
     mutationFn: markNotificationsRead,
     onSuccess: () =>
       queryClient.invalidateQueries({ queryKey: NOTIFICATION_KEYS.all }),
   });
-}

@@ -5,7 +5,7 @@ import { showToast } from "../../stores/toastStore.js";
 import { useRealtimeEvent } from "../common/useRealtimeEvent.js";
 import { useOpenNotification } from "./useOpenNotification.js";
 
-export function useNotificationToasts() {
+export const useNotificationToasts = () => {
   const openNotification = useOpenNotification();
 
   useRealtimeEvent("notification.new", (notification) => {
@@ -17,4 +17,4 @@ export function useNotificationToasts() {
       onPress: () => openNotification(notification),
     });
   });
-}
+};

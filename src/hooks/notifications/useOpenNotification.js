@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useMarkNotificationsRead } from "./useMarkNotificationsRead.js";
 
 /** Returns a function that marks a notification as read and opens its order. */
-export function useOpenNotification() {
+export const useOpenNotification = () => {
   const navigation = useNavigation();
   const markRead = useMarkNotificationsRead();
 
@@ -10,4 +10,4 @@ export function useOpenNotification() {
     if (readAt === null) markRead.mutate([id]);
     navigation.navigate("OrderDetail", { orderId }, { pop: true });
   };
-}
+};

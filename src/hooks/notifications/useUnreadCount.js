@@ -4,11 +4,8 @@ import {
   NOTIFICATION_KEYS,
 } from "../../services/notificationService.js";
 
-export function useUnreadCount() {
-  return (
-    useQuery({
-      queryKey: NOTIFICATION_KEYS.unreadCount,
-      queryFn: getUnreadCount,
-    }).data ?? 0
-  );
-}
+export const useUnreadCount = () =>
+  useQuery({
+    queryKey: NOTIFICATION_KEYS.unreadCount,
+    queryFn: getUnreadCount,
+  }).data ?? 0;

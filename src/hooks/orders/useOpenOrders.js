@@ -1,10 +1,9 @@
 import { useQuery } from "@tanstack/react-query";
 import { fetchOpenOrders, ORDER_KEYS } from "../../services/orderCache.js";
 
-export function useOpenOrders(queryOptions) {
-  return useQuery({
+export const useOpenOrders = (queryOptions) =>
+  useQuery({
     queryKey: ORDER_KEYS.open,
     queryFn: fetchOpenOrders,
     ...queryOptions,
   });
-}

@@ -1,10 +1,9 @@
 import { useQuery } from "@tanstack/react-query";
 import { fetchOrder, ORDER_KEYS } from "../../services/orderCache.js";
 
-export function useOrder(orderId, queryOptions) {
-  return useQuery({
+export const useOrder = (orderId, queryOptions) =>
+  useQuery({
     queryKey: ORDER_KEYS.detail(orderId),
     queryFn: () => fetchOrder(orderId),
     ...queryOptions,
   });
-}

@@ -13,7 +13,7 @@ import { isAwaitingPickup } from "../../utils/orderProgress.js";
 import { useFormSubmit } from "../common/useFormSubmit.js";
 
 /** The order form. Every edit is saved as the draft, which is sent only by `submit`. */
-export function useOrderForm({ initialDraft, onInvalid }) {
+export const useOrderForm = ({ initialDraft, onInvalid }) => {
   const { t } = useTranslation("orders");
   const navigation = useNavigation();
   const form = useForm({
@@ -83,4 +83,4 @@ export function useOrderForm({ initialDraft, onInvalid }) {
       onInvalid,
     }),
   };
-}
+};

@@ -4,7 +4,7 @@ import { listOrders } from "../../services/orderService.js";
 import { usePagedQuery } from "../common/usePagedQuery.js";
 
 /** `filters` is `{q, status, from, to}`; a null value does not filter. */
-export function useOrderHistory(filters) {
+export const useOrderHistory = (filters) => {
   const isFocused = useIsFocused();
 
   return usePagedQuery({
@@ -14,4 +14,4 @@ export function useOrderHistory(filters) {
     staleTime: Infinity,
     enabled: isFocused,
   });
-}
+};

@@ -6,7 +6,7 @@ import { useRealtimeEvent } from "../common/useRealtimeEvent.js";
 
 const RECENT_ORDERS_KEY = ["orders", "recent"];
 
-function prependNewOrder(order) {
+const prependNewOrder = (order) => {
   const orders = queryClient.getQueryData(RECENT_ORDERS_KEY);
   const isNewest = orders?.every(({ number }) => number < order.number);
   if (isNewest)
@@ -14,14 +14,14 @@ function prependNewOrder(order) {
       RECENT_ORDERS_KEY,
       [order, ...orders].slice(0, DEFAULT_PAGE_SIZE),
     );
-}
+};
 
 /** The center's newest orders, as templates for new ones. Their statuses are not kept current. */
-export function useRecentOrders() {
+export const useRecentOrders = () => {
   useRealtimeEvent("order.updated", prependNewOrder);
 
   return useQuery({
     queryKey: RECENT_ORDERS_KEY,
     queryFn: async () => (await listOrders()).items,
   });
-}
+};

@@ -3,8 +3,8 @@ import { useClockSelector } from "../common/useClockSelector.js";
 import { useLiveOrder } from "./useLiveOrder.js";
 
 /** Returns the time of the rider's last fix while that fix is stale, and null otherwise. */
-export function useStaleFixTime(order) {
+export const useStaleFixTime = (order) => {
   const { status, rider } = useLiveOrder(order);
   const fixAt = isTrackedStatus(status) ? rider.lastFixAt : null;
   return useClockSelector((now) => (isFixStale(fixAt, now) ? fixAt : null));
-}
+};

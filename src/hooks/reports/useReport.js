@@ -6,7 +6,7 @@ import { useRealtimeEvent } from "../common/useRealtimeEvent.js";
 
 const REPORTS_KEY = ["reports"];
 
-export function useReport(period, date) {
+export const useReport = (period, date) => {
   const isFocused = useIsFocused();
   useRealtimeEvent("order.updated", () =>
     queryClient.invalidateQueries({ queryKey: REPORTS_KEY }),
@@ -18,4 +18,4 @@ export function useReport(period, date) {
     // The tab stays mounted, and must not refetch on each order event while it is hidden.
     enabled: isFocused,
   });
-}
+};

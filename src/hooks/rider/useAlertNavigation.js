@@ -3,7 +3,7 @@ import { useEffect } from "react";
 import { device } from "../../device/index.js";
 
 /** A tap on a local notification opens its job, or Home for an offer. */
-export function useAlertNavigation() {
+export const useAlertNavigation = () => {
   const navigation = useNavigation();
 
   useEffect(
@@ -14,4 +14,4 @@ export function useAlertNavigation() {
       }),
     [navigation],
   );
-}
+};

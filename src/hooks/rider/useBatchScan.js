@@ -6,7 +6,7 @@ import { recordScan } from "../../services/scanService.js";
 import { useAccount } from "../session/useAccount.js";
 
 /** Records scans of `job` for one `step`, with a vibration for each result. */
-export function useBatchScan(job, step) {
+export const useBatchScan = (job, step) => {
   const userId = useAccount().id;
   // Held from a correct read until it is refused, so that later reads cannot repeat or replace it.
   const isLocked = useRef(false);
@@ -42,4 +42,4 @@ export function useBatchScan(job, step) {
     refusal: mutation.data,
     isSaveFailed: mutation.isError,
   };
-}
+};

@@ -5,7 +5,7 @@ import { setDuty } from "../../services/dutyService.js";
 import { useOpenWorkWarning } from "./useOpenWorkWarning.js";
 
 /** The steps of going on and off duty. `dialog` is null, "disclosure", "denied" or "openWork". */
-export function useDuty() {
+export const useDuty = () => {
   const [dialog, setDialog] = useState(null);
   const openWorkWarning = useOpenWorkWarning();
   const { mutate, isPending, error } = useMutation({ mutationFn: setDuty });
@@ -49,4 +49,4 @@ export function useDuty() {
     confirmOffDuty,
     closeDialog,
   };
-}
+};

@@ -7,7 +7,7 @@ import { useScanQueue } from "./useScanQueue.js";
  * One job with its unsent queue entries applied, as `{data, error, refetch}`. An open job comes
  * from the saved list, so it opens offline and costs no request.
  */
-export function useJob(orderId) {
+export const useJob = (orderId) => {
   const { entries } = useScanQueue();
   const listQuery = useOpenOrders({
     refetchOnMount: false,
@@ -20,4 +20,4 @@ export function useJob(orderId) {
     refetch,
   } = listQuery.data ? listQuery : detailQuery;
   return { data: job && applyQueueEntries(job, entries), error, refetch };
-}
+};

@@ -9,7 +9,7 @@ import { useOpenOrders } from "../orders/useOpenOrders.js";
 import { useAccount } from "../session/useAccount.js";
 
 /** Keeps the rider's open jobs in storage, and replays the scan queue. */
-export function useJobSync() {
+export const useJobSync = () => {
   const userId = useAccount().id;
   const { data: jobs } = useOpenOrders();
   const isOnline = useIsOnline();
@@ -33,4 +33,4 @@ export function useJobSync() {
   }, [userId, isOnline, isAppActive]);
 
   useRealtimeEvent("order.updated", (job) => handleJobUpdate(userId, job));
-}
+};

@@ -4,7 +4,7 @@ import { useOpenOrders } from "../orders/useOpenOrders.js";
 import { useScanQueue } from "./useScanQueue.js";
 
 /** The rider's open jobs, with their latest estimates and unsent queue entries applied. */
-export function useJobs() {
+export const useJobs = () => {
   const { entries } = useScanQueue();
   const positions = usePositionStore();
   return useOpenOrders({
@@ -13,4 +13,4 @@ export function useJobs() {
         applyQueueEntries(mergePosition(job, positions[job.id]), entries),
       ),
   });
-}
+};

@@ -6,7 +6,7 @@ import { showToast } from "../../stores/toastStore.js";
 import { useAccount } from "../session/useAccount.js";
 
 /** A mutation whose variable is "accept" or "decline". A failed request leaves the offer open. */
-export function useOfferAnswer(offerId) {
+export const useOfferAnswer = (offerId) => {
   const userId = useAccount().id;
 
   return useMutation({
@@ -22,4 +22,4 @@ export function useOfferAnswer(offerId) {
       closeOffer(offerId);
     },
   });
-}
+};

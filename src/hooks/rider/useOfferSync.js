@@ -11,15 +11,15 @@ import { useIsAppActive } from "../common/useIsAppActive.js";
 import { useRealtimeEvent } from "../common/useRealtimeEvent.js";
 import { useAccount } from "../session/useAccount.js";
 
-async function refreshOffer() {
+const refreshOffer = async () => {
   const updateOffer = createOfferUpdater();
   const { offer } = await getOffer();
   await updateOffer(offer);
   return offer;
-}
+};
 
 /** Keeps the offer store current in the foreground. Each ping's reply also updates it. */
-export function useOfferSync() {
+export const useOfferSync = () => {
   const { onDuty } = useAccount().rider;
   const offer = useOfferStore((state) => state.offer);
   const isAppActive = useIsAppActive();
@@ -47,4 +47,4 @@ export function useOfferSync() {
     );
     return () => clearTimeout(timer);
   }, [offer, isAppActive]);
-}
+};

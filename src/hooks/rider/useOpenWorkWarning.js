@@ -5,7 +5,7 @@ import { useJobs } from "./useJobs.js";
 import { useScanQueue } from "./useScanQueue.js";
 
 /** Returns text that counts the rider's open jobs and unsent scans, or null when there are none. */
-export function useOpenWorkWarning() {
+export const useOpenWorkWarning = () => {
   const { t } = useTranslation("rider");
   const jobCount = useJobs().data?.filter(isOpenOrder).length ?? 0;
   const unsentCount = useScanQueue().entries.filter(isUnsentEntry).length;
@@ -15,4 +15,4 @@ export function useOpenWorkWarning() {
   if (unsentCount > 0)
     sentences.push(t("openWork.scans", { count: unsentCount }));
   return sentences.length > 0 ? sentences.join(" ") : null;
-}
+};

@@ -3,8 +3,8 @@ import { getScanQueue } from "../../services/scanService.js";
 import { useAccount } from "../session/useAccount.js";
 
 /** Returns the signed-in rider's queue entries, oldest first. */
-export function useScanQueue() {
+export const useScanQueue = () => {
   const queue = getScanQueue(useAccount().id);
   const entries = useStore(queue.store, (state) => state.entries);
   return { entries, dismissEntry: queue.removeEntry };
-}
+};

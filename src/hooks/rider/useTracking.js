@@ -4,7 +4,7 @@ import { useIsAppActive } from "../common/useIsAppActive.js";
 import { useAccount } from "../session/useAccount.js";
 
 /** Runs location updates exactly while the account is on duty, which resumes them after a restart. */
-export function useTracking() {
+export const useTracking = () => {
   const { onDuty } = useAccount().rider;
   const isAppActive = useIsAppActive();
 
@@ -12,4 +12,4 @@ export function useTracking() {
     if (!onDuty) stopTracking();
     else if (isAppActive) startTracking();
   }, [onDuty, isAppActive]);
-}
+};

@@ -5,10 +5,10 @@ import { ACCOUNT_KEY, refreshAccount } from "../../services/accountService.js";
 const POLL_INTERVAL_MS = 15 * SECOND_MS;
 
 /** The operator's `rider verify` runs outside the server process, so no socket event reports it. */
-export function useVerificationPolling() {
+export const useVerificationPolling = () => {
   useQuery({
     queryKey: ACCOUNT_KEY,
     queryFn: refreshAccount,
     refetchInterval: POLL_INTERVAL_MS,
   });
-}
+};

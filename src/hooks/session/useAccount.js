@@ -1,6 +1,4 @@
 import { useSessionStore } from "../../stores/sessionStore.js";
 
 /** Returns the last reply of GET /me. It is never null inside a role's navigator. */
-export function useAccount() {
-  return useSessionStore((session) => session.account);
-}
+export const useAccount = () => useSessionStore((session) => session.account);

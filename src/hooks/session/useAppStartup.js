@@ -9,7 +9,7 @@ import { restoreSession } from "../../stores/sessionStore.js";
 preventAutoHideAsync();
 
 /** Returns true once the first screen can be drawn. The splash screen stays until then. */
-export function useAppStartup() {
+export const useAppStartup = () => {
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
@@ -23,4 +23,4 @@ export function useAppStartup() {
   }, [isReady]);
 
   return isReady;
-}
+};

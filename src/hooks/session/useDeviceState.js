@@ -9,7 +9,7 @@ const reportAppState = (appState) =>
   focusManager.setFocused(appState !== "background");
 
 /** Feeds the phone's network state to the connectivity store, and its foreground state to react-query. */
-export function useDeviceState() {
+export const useDeviceState = () => {
   useEffect(() => device.network.subscribe(reportNetworkState), []);
 
   useEffect(() => {
@@ -19,4 +19,4 @@ export function useDeviceState() {
     const subscription = AppState.addEventListener("change", reportAppState);
     return () => subscription.remove();
   }, []);
-}
+};

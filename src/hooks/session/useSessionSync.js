@@ -13,14 +13,14 @@ const UNTIL_SUCCESS = {
 };
 
 // The server writes e-mail and SMS alerts in the account's language.
-async function uploadLanguage(language) {
+const uploadLanguage = async (language) => {
   if (useSessionStore.getState().account.language !== language)
     await updatePreferences({ language });
   return language;
-}
+};
 
 /** Holds the socket open, and tells the server this phone's device token and language. */
-export function useSessionSync() {
+export const useSessionSync = () => {
   const token = useSessionStore((session) => session.token);
   const { language } = useTranslation().i18n;
 
@@ -35,4 +35,4 @@ export function useSessionSync() {
     queryFn: () => uploadLanguage(language),
     ...UNTIL_SUCCESS,
   });
-}
+};

@@ -10,10 +10,10 @@ import { listNetworks, NETWORK_KEYS } from "../../services/networkService.js";
 import { queryClient } from "../../services/queryClient.js";
 import { formatPhone } from "../../utils/formatPhone.js";
 
-async function saveCenter(values) {
+const saveCenter = async (values) => {
   await updateCenter(values);
   queryClient.invalidateQueries({ queryKey: NETWORK_KEYS.all });
-}
+};
 
 const EditCenterScreen = () => {
   const { t } = useTranslation("profile");

@@ -41,7 +41,7 @@ const renderTable = ({ title, columns, rows }) =>
   </section>`;
 
 // Refused scans are the only entries whose number is unbounded.
-function omitEarlyRefusals(order) {
+const omitEarlyRefusals = (order) => {
   const earlyRefusals = order.activity
     .filter((entry) => entry.kind === "scan_refused")
     .slice(0, -MAX_ABRIDGED_REFUSALS);
@@ -49,10 +49,10 @@ function omitEarlyRefusals(order) {
     ...order,
     activity: order.activity.filter((entry) => !earlyRefusals.includes(entry)),
   };
-}
+};
 
 /** Returns the HTML of a one-page record. One that no font size can fit is abridged, and says so. */
-export function renderCustodyRecord(order, generatedAt) {
+export const renderCustodyRecord = (order, generatedAt) => {
   const fontSize = findFittingFontSize(createCustodyTables(order));
   const isAbridged = fontSize === undefined;
   const tables = createCustodyTables(
@@ -73,4 +73,4 @@ export function renderCustodyRecord(order, generatedAt) {
         ${i18n.t("orders:record.footer", { time: formatDateTime(generatedAt) })}
       </footer>`,
   });
-}
+};

@@ -51,7 +51,7 @@ const createLedgerTable = (title, entries) => ({
   ]),
 });
 
-function formatLineReceipt(receipt, line) {
+const formatLineReceipt = (receipt, line) => {
   if (!receipt) return i18n.t("orders:record.noReceipt");
   const receiptLine = findReceiptLine(receipt, line);
   return joinParts([
@@ -59,7 +59,7 @@ function formatLineReceipt(receipt, line) {
     formatReceiptOutcome(receiptLine, line),
     receiptLine.note,
   ]);
-}
+};
 
 const createSampleTable = ({ sampleCount, lines, receipt }) => ({
   title: i18n.t("orders:sampleCount", { count: sampleCount }),
@@ -78,7 +78,7 @@ const createSampleTable = ({ sampleCount, lines, receipt }) => ({
 });
 
 /** @returns {Table[]} The content of the custody record. It omits the secret batch code. */
-export function createCustodyTables(order) {
+export const createCustodyTables = (order) => {
   const { rider } = order;
   const status = joinParts([
     i18n.t(`orders:status.${order.status}`),
@@ -106,4 +106,4 @@ export function createCustodyTables(order) {
     createLedgerTable(i18n.t("orders:ledger.activity"), order.activity),
     createSampleTable(order),
   ].filter((table) => table.rows.length > 0);
-}
+};

@@ -8,23 +8,22 @@ export class Markup {
   }
 }
 
-function serializeValue(value) {
+const serializeValue = (value) => {
   if (value instanceof Markup) return value.source;
   if (Array.isArray(value)) return value.map(serializeValue).join("");
   return [null, undefined, false].includes(value) ? "" : escapeHtml(value);
-}
+};
 
 /** A template tag that escapes every value but Markup, joins arrays and omits null and false. */
-export function html(strings, ...values) {
-  return new Markup(
+export const html = (strings, ...values) =>
+  new Markup(
     strings
       .map((string, index) => string + serializeValue(values[index]))
       .join(""),
   );
-}
 
 /** Returns a complete HTML document as a string. `styles` is CSS and `body` is Markup. */
-export function renderDocument({ title, styles, body }) {
+export const renderDocument = ({ title, styles, body }) => {
   const styleElement = new Markup(`<style>
     * { box-sizing: border-box; margin: 0; }
     body { font-family: sans-serif; color: #000; background: #fff; overflow-wrap: anywhere; }
@@ -43,4 +42,4 @@ export function renderDocument({ title, styles, body }) {
         ${body}
       </body>
     </html>`.source;
-}
+};

@@ -28,7 +28,7 @@ const renderRow = (label, value) =>
   </tr>`;
 
 /** Resolves to the HTML of the bag label for `order`. */
-export async function renderLabel(order) {
+export const renderLabel = async (order) => {
   const title = i18n.t("orders:orderNumber", { number: order.number });
   // Level Q still fits the smallest symbol, and survives a creased or damp label.
   const qrSvg = await renderQrCode(order.batch.code, {
@@ -58,4 +58,4 @@ export async function renderLabel(order) {
   </main>`;
 
   return renderDocument({ title, styles: STYLES, body });
-}
+};

@@ -25,7 +25,7 @@ const estimateTextWidth = (text) =>
     character <= "~" ? ASCII_CHARACTER_WIDTH : OTHER_CHARACTER_WIDTH,
   );
 
-function estimateTableHeight({ columns, rows }, pageWidth) {
+const estimateTableHeight = ({ columns, rows }, pageWidth) => {
   const countLines = (text, columnIndex) => {
     const cellWidth =
       (pageWidth * columns[columnIndex].widthPercent) / 100 - CELL_PADDING;
@@ -38,14 +38,13 @@ function estimateTableHeight({ columns, rows }, pageWidth) {
       (row) => Math.max(...row.map(countLines)) * LINE_HEIGHT + ROW_PADDING,
     )
   );
-}
+};
 
 /** Returns the largest font size, in points, at which `tables` fit one page, or undefined. */
-export function findFittingFontSize(tables) {
-  return FONT_SIZES.find((fontSize) => {
+export const findFittingFontSize = (tables) =>
+  FONT_SIZES.find((fontSize) => {
     const tablesHeight = sumBy(tables, (table) =>
       estimateTableHeight(table, PAGE_WIDTH / fontSize),
     );
     return (HEADER_AND_FOOTER_HEIGHT + tablesHeight) * fontSize <= PAGE_HEIGHT;
   });
-}

@@ -12,7 +12,7 @@ const OFFER = {
 };
 
 /** Loads the entry point afresh, as the system does when it starts a process for the task alone. */
-async function startBackgroundProcess(pingReply) {
+const startBackgroundProcess = async (pingReply) => {
   jest.resetModules();
   jest.requireActual("../../../index.js");
   const { device } = jest.requireActual("../../../src/device/index.js");
@@ -35,15 +35,15 @@ async function startBackgroundProcess(pingReply) {
   const [taskName, executeTask] =
     jest.requireMock("expo-task-manager").defineTask.mock.lastCall;
   return { device, requests, taskName, executeTask };
-}
+};
 
-function createLocationEvent() {
+const createLocationEvent = () => {
   const coords = { latitude: 6.9147, longitude: 79.8636, accuracy: 12 };
   return {
     data: { locations: [{ coords, timestamp: Date.now() }] },
     error: null,
   };
-}
+};
 
 test("the task posts its fix with the stored token", async () => {
   const { executeTask, requests } = await startBackgroundProcess();

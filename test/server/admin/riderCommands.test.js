@@ -29,14 +29,14 @@ test("rider verify records who decided and the training date", async (t) => {
     "verify",
     login.toUpperCase(),
     "--by",
-    "Dr Silva",
+    "Test Coordinator",
     "--trained",
     "2024-03-01",
   ]);
   const rider = server.services.riders.findRider(id);
   assert.deepEqual(
     [rider.verificationStatus, rider.verificationBy, rider.trainedOn],
-    ["verified", "Dr Silva", "2024-03-01"],
+    ["verified", "Test Coordinator", "2024-03-01"],
   );
 });
 

@@ -5,15 +5,15 @@ import { createDraft } from "../../support/testData.js";
 import { startTestDevServer } from "../../support/testDevServer.js";
 import { connectSocket } from "../../support/testSocket.js";
 
-async function findApprovedNetwork(center) {
+const findApprovedNetwork = async (center) => {
   const { items } = await center.get("/networks");
   return items.find(({ status }) => status === "approved");
-}
+};
 
-async function createOrder(center) {
+const createOrder = async (center) => {
   const { hospitals } = await findApprovedNetwork(center);
   return center.post("/orders", createDraft(hospitals[0].id));
-}
+};
 
 const getOrder = (center, order) => center.get(`/orders/${order.id}`);
 

@@ -81,7 +81,7 @@ for (const searchText of ["test rid", "bcd-12", "077 765", "+9477765"]) {
   test(`searching for "${searchText}" finds only the matching rider`, async (t) => {
     const { server, coordinator } = await startWithRider(t, { verified: true });
     await createRider(server, {
-      name: "Nimal",
+      name: "Unlisted Rider",
       phone: "071 111 1111",
       plate: "CP AA-1",
     });
@@ -91,7 +91,7 @@ for (const searchText of ["test rid", "bcd-12", "077 765", "+9477765"]) {
     );
 
     assert.match(text, /Test Rider/);
-    assert.doesNotMatch(text, /Nimal/);
+    assert.doesNotMatch(text, /Unlisted Rider/);
   });
 }
 

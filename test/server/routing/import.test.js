@@ -33,9 +33,9 @@ beforeEach((context) => {
   writeExtract(extractPath, toOsmElements([ROAD, BUILDING]));
 });
 
-function rewriteFile(filePath, transformBytes) {
+const rewriteFile = (filePath, transformBytes) => {
   writeFileSync(filePath, transformBytes(readFileSync(filePath)));
-}
+};
 
 test("there is no map before an import", () => {
   assert.equal(loadRoadMap(dataDirectory), null);

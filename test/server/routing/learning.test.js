@@ -26,20 +26,20 @@ beforeEach(() => {
 });
 
 /** Records `legCount` legs at noon that each took `ratio` times the untrained estimate. */
-function recordLegs(legCount, ratio, trip = TRIP) {
+const recordLegs = (legCount, ratio, trip = TRIP) => {
   const finishedAt =
     NOON + Math.round(untrainedRouting.findRoute(trip).seconds * ratio * 1000);
   for (let index = 0; index < legCount; index++)
     routing.recordCompletedLeg({ ...trip, startedAt: NOON, finishedAt });
-}
+};
 
-function assertCorrection(expected, trip = TRIP) {
+const assertCorrection = (expected, trip = TRIP) => {
   assertCloseTo(
     routing.findRoute(trip).seconds / untrainedRouting.findRoute(trip).seconds,
     expected,
     0.005,
   );
-}
+};
 
 test("estimates start to follow completed legs at the fifteenth", () => {
   recordLegs(14, 1.4);

@@ -14,11 +14,11 @@ const EAST = createPoint(1100, 0);
 const SHORTCUT_MIDDLE_NODE_ID = 2;
 
 /** The directions in which `vehicle` takes a 1 km eastward shortcut instead of a 3 km detour. */
-async function listShortcutDirections({
+const listShortcutDirections = async ({
   tags,
   vehicle = "motorbike",
   transformNode = (node) => node,
-}) {
+}) => {
   const roads = [
     createRoad("0,0 500,0 1000,0", tags),
     createRoad("-200,0 0,0 0,1000 1000,1000 1000,0 1200,0"),
@@ -41,7 +41,7 @@ async function listShortcutDirections({
     assert.equal(route.approximate, false);
     return route.meters < 2000;
   });
-}
+};
 
 const describeDirections = (directions) =>
   directions.join(" and ") || "neither way";

@@ -29,7 +29,7 @@ const REQUEST = {
 const formatRequest = (overrides) =>
   JSON.stringify({ ...REQUEST, ...overrides });
 
-function runRouteCommand({ directory, dataDirectory }, lines) {
+const runRouteCommand = ({ directory, dataDirectory }, lines) => {
   const { status, stdout, stderr } = spawnSync(
     process.execPath,
     [ADMIN_PATH, "roads", "route"],
@@ -48,7 +48,7 @@ function runRouteCommand({ directory, dataDirectory }, lines) {
       .split("\n")
       .map((line) => JSON.parse(line)),
   };
-}
+};
 
 test("after roads import, roads route gives the server's answer", async (context) => {
   const sandbox = createSandbox(context);

@@ -48,18 +48,18 @@ const tripArbitrary = fc.record({
   vehicle: fc.constantFrom("motorbike", "car"),
 });
 
-function getEndPoint(streets, { streetIndex, percent }) {
+const getEndPoint = (streets, { streetIndex, percent }) => {
   const { start, end } = streets[streetIndex];
   return createPoint(
     ...start.map(
       (meters, axis) => meters + ((end[axis] - meters) * percent) / 100,
     ),
   );
-}
+};
 
 /** The permitted moves, derived from the streets and not from the graph under test. */
-function listReferenceArcs(trip) {
-  return trip.streets.flatMap(({ start, end, tags }, streetIndex) => {
+const listReferenceArcs = (trip) =>
+  trip.streets.flatMap(({ start, end, tags }, streetIndex) => {
     if (
       tags.highway === "footway" ||
       (tags.highway === "motorway" && trip.vehicle === "motorbike")
@@ -89,9 +89,8 @@ function listReferenceArcs(trip) {
       ];
     });
   });
-}
 
-function findDijkstraSeconds(arcs) {
+const findDijkstraSeconds = (arcs) => {
   const settledNames = new Set();
   const frontier = [{ name: "from", seconds: 0 }];
   while (frontier.length > 0) {
@@ -107,10 +106,10 @@ function findDijkstraSeconds(arcs) {
     }
   }
   return Infinity;
-}
+};
 
 /** Checks `assertLeg(leg, trip, expectedSeconds)` on generated trips that have a path and need a drive. */
-function assertForAllTrips(assertLeg) {
+const assertForAllTrips = (assertLeg) => {
   const property = fc.asyncProperty(tripArbitrary, async (trip) => {
     const [from, to] = [trip.from, trip.to].map((end) =>
       getEndPoint(trip.streets, end),
@@ -129,10 +128,10 @@ function assertForAllTrips(assertLeg) {
     );
   });
   return checkProperty(property);
-}
+};
 
 /** How far the move between two points advances along `street`; 0 when it is not on the street. */
-function getProgressMeters(street, from, to) {
+const getProgressMeters = (street, from, to) => {
   const [start, end] = [
     createPoint(...street.start),
     createPoint(...street.end),
@@ -143,7 +142,7 @@ function getProgressMeters(street, from, to) {
   return isOnStreet(from) && isOnStreet(to)
     ? getDistanceMeters(start, to) - getDistanceMeters(start, from)
     : 0;
-}
+};
 
 test("a route costs the same as plain Dijkstra's", () =>
   assertForAllTrips((leg, _trip, expectedSeconds) =>

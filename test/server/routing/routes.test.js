@@ -16,19 +16,19 @@ const ONE_WAY_BLOCK = createRoad("0,0 1000,0 1000,500 0,500 0,0", {
 });
 const TOWN = [createRoad("0,0 1000,0 2000,0"), createRoad("1000,0 1000,-1000")];
 
-async function findRoute(roads, from, to, vehicle = "motorbike") {
+const findRoute = async (roads, from, to, vehicle = "motorbike") => {
   const routing = createTestRouting({ roadMap: await buildTestRoadMap(roads) });
   return routing.findRoute({
     from: createPoint(...from),
     to: createPoint(...to),
     vehicle,
   });
-}
+};
 
-function assertRoadRoute(route, expectedMeters) {
+const assertRoadRoute = (route, expectedMeters) => {
   assert.equal(route.approximate, false);
   assertCloseTo(route.meters, expectedMeters, 2);
-}
+};
 
 test("both ends snap to the middle of a segment, not to its junctions", async () => {
   assertRoadRoute(

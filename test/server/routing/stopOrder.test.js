@@ -13,26 +13,23 @@ const routing = createTestRouting();
 const RIDER = { start: createPoint(0, 0), at: NOON, vehicle: "motorbike" };
 
 /** A job on the west–east line through the rider, in meters. A null pickup is already on board. */
-function createJob(
+const createJob = (
   orderId,
   pickupMeters,
   dropMeters,
   { isUrgent = false, deadlineMinutes = 600 } = {},
-) {
-  return {
-    orderId,
-    pickup: pickupMeters === null ? null : createPoint(pickupMeters, 0),
-    drop: createPoint(dropMeters, 0),
-    isUrgent,
-    deadlineAt: NOON + deadlineMinutes * MINUTE_MS,
-  };
-}
+) => ({
+  orderId,
+  pickup: pickupMeters === null ? null : createPoint(pickupMeters, 0),
+  drop: createPoint(dropMeters, 0),
+  isUrgent,
+  deadlineAt: NOON + deadlineMinutes * MINUTE_MS,
+});
 
-function planStopNames(jobs, service = routing) {
-  return service
+const planStopNames = (jobs, service = routing) =>
+  service
     .planRun({ ...RIDER, jobs })
     .map(({ orderId, step }) => `${step} ${orderId}`);
-}
 
 test("a rider with no jobs has no stops", () => {
   assert.deepEqual(planStopNames([]), []);

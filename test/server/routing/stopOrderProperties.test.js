@@ -22,13 +22,12 @@ const jobArbitrary = fc.record({
   deadlineAt: fc.nat(180).map((minutes) => NOON + minutes * MINUTE_MS),
 });
 
-function createJobsArbitrary(minLength, maxLength) {
-  return fc
+const createJobsArbitrary = (minLength, maxLength) =>
+  fc
     .array(jobArbitrary, { minLength, maxLength, size: "max" })
     .map((jobs) => jobs.map((job, orderId) => ({ ...job, orderId })));
-}
 
-function createProblem(jobs) {
+const createProblem = (jobs) => {
   const { locations, stopsByJob } = listJobStops(START, jobs);
   const transitions = locations.map((from) =>
     locations.map((to) => {
@@ -45,10 +44,10 @@ function createProblem(jobs) {
     }),
   );
   return { startAt: NOON, stopsByJob, transitions };
-}
+};
 
 /** The cost of visiting `stops` in order. Travelling to a routine stop ahead of an urgent one is a violation. */
-function evaluateOrder({ startAt, transitions }, stops) {
+const evaluateOrder = ({ startAt, transitions }, stops) => {
   const cost = { violationCount: 0, missedCount: 0, finishesAt: startAt };
   const lastUrgentIndex = stops.findLastIndex((stop) => stop.isUrgent);
   stops.forEach((stop, index) => {
@@ -62,17 +61,14 @@ function evaluateOrder({ startAt, transitions }, stops) {
     if (cost.finishesAt > stop.deadlineAt) cost.missedCount++;
   });
   return cost;
-}
+};
 
-function compareCosts(first, second) {
-  return (
-    first.violationCount - second.violationCount ||
-    first.missedCount - second.missedCount ||
-    first.finishesAt - second.finishesAt
-  );
-}
+const compareCosts = (first, second) =>
+  first.violationCount - second.violationCount ||
+  first.missedCount - second.missedCount ||
+  first.finishesAt - second.finishesAt;
 
-function findBruteForceCost(problem, visitedStops = []) {
+const findBruteForceCost = (problem, visitedStops = []) => {
   const nextStops = problem.stopsByJob.flatMap(
     (stops) => stops.find((stop) => !visitedStops.includes(stop)) ?? [],
   );
@@ -80,7 +76,7 @@ function findBruteForceCost(problem, visitedStops = []) {
   return nextStops
     .map((stop) => findBruteForceCost(problem, [...visitedStops, stop]))
     .sort(compareCosts)[0];
-}
+};
 
 test("up to five jobs, the stop order costs the same as brute force", () => {
   const property = fc.property(
@@ -127,7 +123,7 @@ test("on six jobs with no deadline at risk, the heuristic's runs average within 
   assert.ok(meanRatio < 1.05, `The mean ratio is ${meanRatio}`);
 });
 
-function assertForAllRuns(assertRun) {
+const assertForAllRuns = (assertRun) => {
   const property = fc.property(createJobsArbitrary(1, 40), (jobs) => {
     assertRun(
       routing.planRun({ start: START, at: NOON, vehicle: "motorbike", jobs }),
@@ -135,7 +131,7 @@ function assertForAllRuns(assertRun) {
     );
   });
   checkProperty(property, { numRuns: 40 });
-}
+};
 
 test("a run has each remaining step of each job once, pickup first", () => {
   assertForAllRuns((stops, jobs) => {

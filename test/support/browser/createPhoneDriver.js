@@ -2,7 +2,7 @@ import { AxeBuilder } from "@axe-core/playwright";
 import { writeQrVideo } from "./qrCodes.js";
 
 /** Drives the stand-ins in `page`. dev/standIns/standInStore.js lists the controls and records. */
-export function createPhoneDriver(page, cameraVideoPath) {
+export const createPhoneDriver = (page, cameraVideoPath) => {
   const callStandIns = (name, ...args) =>
     page.evaluate((call) => globalThis.standIns[call.name](...call.args), {
       name,
@@ -13,10 +13,10 @@ export function createPhoneDriver(page, cameraVideoPath) {
     page.evaluate(() => globalThis.standIns.store.getState());
 
   /** `predicate` runs in the page, so it cannot use the test's variables. Resolves to the state. */
-  async function waitForState(predicate) {
+  const waitForState = async (predicate) => {
     await page.waitForFunction(`(${predicate})(standIns.store.getState())`);
     return getState();
-  }
+  };
 
   return {
     page,
@@ -90,4 +90,4 @@ export function createPhoneDriver(page, cameraVideoPath) {
 
     takeScreenshot: (path) => page.screenshot({ path, animations: "disabled" }),
   };
-}
+};

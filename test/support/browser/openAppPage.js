@@ -10,19 +10,19 @@ const NETWORK_LOG_PATTERN =
 let devRoadsPromise;
 
 /** Test servers have no dev routes, so the map's background is served from here. */
-async function serveBasemap(route) {
+const serveBasemap = async (route) => {
   devRoadsPromise ??= loadDevRoads();
   await route.fulfill({ json: (await devRoadsPromise).basemap });
-}
+};
 
 /** Runs in the page before each load. A restart keeps whatever the app has stored since. */
-function seedSessionStorage(entries) {
+const seedSessionStorage = (entries) => {
   if (globalThis.sessionStorage.length === 0)
     Object.assign(globalThis.sessionStorage, entries);
-}
+};
 
 /** Loads the app in a phone-size page. Console errors and uncaught errors collect in `errors`. */
-export async function openAppPage(browser, appUrl, options) {
+export const openAppPage = async (browser, appUrl, options) => {
   const {
     server,
     token,
@@ -73,4 +73,4 @@ export async function openAppPage(browser, appUrl, options) {
   if (errors.length > 0)
     throw new Error(`The app failed to launch: ${errors.join("\n")}`);
   return { page, errors };
-}
+};

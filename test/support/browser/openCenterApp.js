@@ -2,7 +2,7 @@ import { openPhone } from "../phone.js";
 import { startScenario } from "../testServer.js";
 
 /** Starts a scenario and opens its center's app, with the socket connected. */
-export async function openCenterApp(testContext, phoneOptions) {
+export const openCenterApp = async (testContext, phoneOptions) => {
   const scenario = await startScenario(testContext);
   const phone = await openPhone(testContext, {
     server: scenario.server,
@@ -11,4 +11,4 @@ export async function openCenterApp(testContext, phoneOptions) {
   });
   await phone.waitForSocket();
   return { ...scenario, phone, page: phone.page };
-}
+};

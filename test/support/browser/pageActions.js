@@ -9,10 +9,10 @@ export const openTab = (page, name) =>
 export const getField = (scope, name) =>
   scope.getByRole("textbox", { name, exact: true });
 
-export async function fillFields(scope, valuesByLabel) {
+export const fillFields = async (scope, valuesByLabel) => {
   for (const [label, value] of Object.entries(valuesByLabel))
     await getField(scope, label).fill(value);
-}
+};
 
 export const getVisibleText = (scope, text) =>
   scope.getByText(text, { exact: true }).filter({ visible: true });

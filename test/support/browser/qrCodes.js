@@ -18,16 +18,16 @@ prepareZXingModule({
 });
 
 /** Returns the text of the QR code in a PNG, or null when none decodes. */
-export async function decodeQr(pngBytes) {
+export const decodeQr = async (pngBytes) => {
   const [result] = await readBarcodes(new Uint8Array(pngBytes), {
     formats: ["QRCode"],
     tryInvert: false,
   });
   return result?.text ?? null;
-}
+};
 
 /** Writes a one-frame Y4M video of a QR code holding `text`, for Chromium's fake camera. */
-export async function writeQrVideo(filePath, text) {
+export const writeQrVideo = async (filePath, text) => {
   const { modules } = QRCode.create(text);
   const qrSize = modules.size * MODULE_SIZE;
   const margin = (FRAME_SIZE - qrSize) / 2;
@@ -47,4 +47,4 @@ export async function writeQrVideo(filePath, text) {
     luma,
     Buffer.alloc(luma.length / 2, NEUTRAL_CHROMA),
   ]);
-}
+};

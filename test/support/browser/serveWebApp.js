@@ -8,7 +8,7 @@ export const WEB_EXPORT_DIRECTORY = fileURLToPath(
 );
 
 /** Returns `{url, close}` for the Metro at APP_URL or, with APP_URL unset, for the export. */
-export async function serveWebApp() {
+export const serveWebApp = async () => {
   if (process.env.APP_URL) return { url: process.env.APP_URL, close() {} };
   if (!existsSync(WEB_EXPORT_DIRECTORY)) {
     throw new Error(
@@ -23,4 +23,4 @@ export async function serveWebApp() {
     url: `http://127.0.0.1:${server.address().port}`,
     close: () => server.close(),
   };
-}
+};
