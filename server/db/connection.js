@@ -3,6 +3,8 @@ import Database from "better-sqlite3";
 import { assertSupportedSchema, migrateDatabase } from "./migrate.js";
 
 const PAGE_CACHE_KIB = 64 * 1024;
+// Pings rewrite the same pages, so fewer checkpoints than the default of one per 1,000 copy much less.
+const CHECKPOINT_INTERVAL_PAGES = 8000;
 
 export const getDatabasePath = (dataDirectory) =>
   path.join(dataDirectory, "labpalam.db");
@@ -22,6 +24,7 @@ export const openDatabase = (filePath, { assertUsable } = {}) => {
     // Otherwise a deleted account's login stays readable in freed pages.
     database.pragma("secure_delete = ON");
     database.pragma(`cache_size = -${PAGE_CACHE_KIB}`);
+    database.pragma(`wal_autocheckpoint = ${CHECKPOINT_INTERVAL_PAGES}`);
     migrateDatabase(database);
     return database;
   } catch (error) {
