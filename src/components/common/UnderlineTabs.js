@@ -1,7 +1,8 @@
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Divider, TouchableRipple, useTheme } from "react-native-paper";
 import { SPACING, TOUCH_TARGET } from "../../constant/theme.js";
 import AppText from "./AppText.js";
+import HorizontalScroller from "./HorizontalScroller.js";
 
 /** Fills the width, and scrolls sideways when the labels need more. */
 const UnderlineTabs = ({ options, value, onChange }) => {
@@ -9,12 +10,7 @@ const UnderlineTabs = ({ options, value, onChange }) => {
 
   return (
     <View style={{ backgroundColor: colors.surface }}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.tabs}
-      >
+      <HorizontalScroller>
         <View role="tablist" style={styles.tabs}>
           {options.map((option) => {
             const isSelected = option.value === value;
@@ -41,7 +37,7 @@ const UnderlineTabs = ({ options, value, onChange }) => {
             );
           })}
         </View>
-      </ScrollView>
+      </HorizontalScroller>
       <Divider />
     </View>
   );
