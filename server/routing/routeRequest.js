@@ -1,8 +1,16 @@
-import { pointSchema, timeSchema, VEHICLES } from "@labpalam/rules";
+import { pointSchema, VEHICLES } from "@labpalam/rules";
+import moment from "moment";
 import { z } from "zod";
 
 // The minimum rejects a time in seconds, which would otherwise be read as January 1970.
 const epochMillisecondsSchema = z.int().min(1e12).max(1e13);
+
+// Any ISO 8601 spelling, as other programs export it, provided that it ends with a UTC offset.
+const timeSchema = z
+  .string()
+  .regex(/[T ].*(Z|[+-][\d:]+)$/)
+  .transform((text) => moment(text, moment.ISO_8601, true).valueOf())
+  .pipe(epochMillisecondsSchema);
 
 const routeRequestSchema = z.object({
   from: pointSchema,
@@ -16,7 +24,7 @@ const EXPECTED_POINT =
 const EXPECTED_VALUES = {
   from: EXPECTED_POINT,
   to: EXPECTED_POINT,
-  at: "a time with seconds and a UTC offset, such as 2027-01-08T12:00:00+05:30, or epoch milliseconds",
+  at: "an ISO 8601 time with a UTC offset, such as 2027-01-08T12:00:00+05:30, or epoch milliseconds",
   vehicle: `one of ${VEHICLES.join(", ")}`,
 };
 

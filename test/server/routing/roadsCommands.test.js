@@ -153,3 +153,16 @@ for (const [description, line, expectedMessage] of [
     assert.match(parseRouteRequest(line).error, expectedMessage);
   });
 }
+
+for (const at of [
+  "2027-01-08 12:00:00+05:30",
+  "2027-01-08T12:00+0530",
+  "2027-01-08T06:30Z",
+]) {
+  test(`${at} is read as noon in Colombo`, () => {
+    assert.equal(
+      parseRouteRequest(formatRequest({ at })).request.at,
+      Date.parse("2027-01-08T12:00:00+05:30"),
+    );
+  });
+}
