@@ -62,7 +62,7 @@ export const createServer = (dependencies) => {
   /** Requests in flight get `gracePeriodMs` to finish. */
   const close = async ({ gracePeriodMs = 0 } = {}) => {
     stopScheduledJobs();
-    services.outbox.stop();
+    services.outbox.stopSending();
     socketServer.close();
     await closeHttpServer(httpServer, gracePeriodMs);
   };

@@ -48,7 +48,7 @@ export const createDevRoutes = (server, { basemap, messages, simulator }) => {
   router.post("/sign-in", express.json(), async (request, response) => {
     const { login, previousToken } = request.body;
     const isReusable =
-      previousToken && services.sessions.authenticate(previousToken);
+      previousToken && services.sessions.authenticateToken(previousToken);
     response.json({
       token: isReusable ? previousToken : await signInWithCode(server, login),
     });

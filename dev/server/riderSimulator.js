@@ -10,7 +10,7 @@ const POLL_TIMEOUT_MS = 5 * MINUTE_MS;
 
 /** Runs demo riders, each for one order. `runs` holds their progress, for the panel. */
 export const createRiderSimulator = (server) => {
-  const { services, clock, wait } = server;
+  const { services, clock, waitForDuration } = server;
   const runs = [];
 
   const pollUntilFound = async (findValue, description) => {
@@ -18,7 +18,7 @@ export const createRiderSimulator = (server) => {
     while (clock.now() < timeoutAt) {
       const value = await findValue();
       if (value) return value;
-      await wait(STEP_INTERVAL_MS);
+      await waitForDuration(STEP_INTERVAL_MS);
     }
     throw new Error(`Timed out waiting for ${description}`);
   };

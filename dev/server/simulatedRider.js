@@ -21,7 +21,7 @@ export const registerSimulatedRider = async (
   server,
   { login, name, networkId },
 ) => {
-  const { services, clock, wait } = server;
+  const { services, clock, waitForDuration } = server;
   const client = createApiClient(
     server.url,
     await signInWithCode(server, login),
@@ -49,7 +49,7 @@ export const registerSimulatedRider = async (
   /** Drives to the job's next stop. Resolves to false if the job is closed on the way. */
   const driveRoute = async (job) => {
     for (const position of samplePolyline(job.routePolyline, STEPS_PER_LEG)) {
-      await wait(STEP_INTERVAL_MS);
+      await waitForDuration(STEP_INTERVAL_MS);
       const { jobIds } = await sendPing(position);
       if (!jobIds.includes(job.id)) return false;
     }

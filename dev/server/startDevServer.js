@@ -23,14 +23,14 @@ const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
  * @param {{roadMap: object, basemap: object}} options.roads From loadDevRoads.
  * @param {(message: object) => void} [options.onMessage] Receives each result of describeMessage.
  * @param {typeof systemClock} [options.clock]
- * @param {(durationMs: number) => Promise<void>} [options.wait] Paces the demo riders on `clock`.
+ * @param {(durationMs: number) => Promise<void>} [options.waitForDuration] Paces the demo riders on `clock`.
  */
 export const startDevServer = async ({
   port,
   roads,
   onMessage,
   clock = systemClock,
-  wait = waitInRealTime,
+  waitForDuration = waitInRealTime,
 }) => {
   const dependencies = {
     database: openDatabase(":memory:"),
@@ -60,7 +60,7 @@ export const startDevServer = async ({
   });
 
   const url = `http://localhost:${await listen(port, LOOPBACK_HOST)}`;
-  const server = { url, services, sent, clock, wait };
+  const server = { url, services, sent, clock, waitForDuration };
   const simulator = createRiderSimulator(server);
   devRouter.use(
     "/dev",

@@ -18,7 +18,7 @@ export const barcodeSchema = z
   .min(1)
   .max(LIMITS.maxBarcodeLength, "barcodeTooLong");
 
-export const sampleLineSchema = z
+const sampleLineSchema = z
   .object({
     type: z.enum(SAMPLE_TYPES),
     otherLabel: createTextSchema(

@@ -24,7 +24,7 @@ export const createSessionService = ({
   };
 
   /** Returns the token's user as `{id, role, centerId, riderId, tokenHash}`, or undefined. */
-  const authenticate = (token) => {
+  const authenticateToken = (token) => {
     const now = clock.now();
     const user = queries.findUser.get(getSha256(token), now - IDLE_TIMEOUT_MS);
     if (user && now - user.lastUsedAt >= LAST_USED_RESOLUTION_MS)
@@ -50,7 +50,7 @@ export const createSessionService = ({
 
   return {
     createSession,
-    authenticate,
+    authenticateToken,
     revokeSessions,
     listTokenHashes,
     purgeExpiredSessions,

@@ -10,7 +10,7 @@ const migrations = readdirSync(MIGRATIONS_DIRECTORY)
     url: new URL(fileName, MIGRATIONS_DIRECTORY),
   }));
 
-export const LATEST_SCHEMA_VERSION = migrations.at(-1).version;
+const LATEST_SCHEMA_VERSION = migrations.at(-1).version;
 
 export const getSchemaVersion = (database) =>
   database.pragma("user_version", { simple: true });

@@ -25,7 +25,7 @@ const hasAccess = (user, access) =>
 
 const createAuthorizer = (access, sessions) => (request, _response, next) => {
   const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
-  request.user = token && sessions.authenticate(token);
+  request.user = token && sessions.authenticateToken(token);
   if (!request.user) throw new Refusal("unauthenticated");
   if (!hasAccess(request.user, access)) throw new Refusal("forbidden");
   next();

@@ -90,11 +90,11 @@ export const createOutboxService = ({
   };
 
   /** Sends in flight stay in the outbox, and are repeated at the next start. */
-  const stop = () => {
+  const stopSending = () => {
     isStopped = true;
   };
 
   events.on("notification.created", sendDueDeliveries);
 
-  return { enqueueDelivery, sendDueDeliveries, stop };
+  return { enqueueDelivery, sendDueDeliveries, stopSending };
 };

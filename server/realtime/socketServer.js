@@ -30,7 +30,7 @@ export const createSocketServer = ({
   };
 
   const authenticateSocket = (socket, token) => {
-    const user = sessions.authenticate(token);
+    const user = sessions.authenticateToken(token);
     if (!user) return socket.close(CLOSE_CODES.badToken, "Invalid token");
     socket.user = user;
     guards.markAuthenticated(socket);

@@ -1,7 +1,7 @@
 import { createClock } from "@sinonjs/fake-timers";
 
 /** Wednesday 6 January 2027, 10:00 in Colombo. */
-export const DEFAULT_START_TIME = "2027-01-06T10:00:00+05:30";
+const DEFAULT_START_TIME = "2027-01-06T10:00:00+05:30";
 
 /** Implements the server's clock interface. Time passes only through `advance` and `jump`. */
 export const createTestClock = (startTime = DEFAULT_START_TIME) => {

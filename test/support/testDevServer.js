@@ -15,11 +15,16 @@ export const startTestDevServer = async (
   { startTime, onWait } = {},
 ) => {
   const clock = createTestClock(startTime);
-  const wait = async (durationMs) => {
+  const waitForDuration = async (durationMs) => {
     await clock.advance(durationMs);
     await onWait?.();
   };
-  const server = await startDevServer({ port: 0, roads, clock, wait });
+  const server = await startDevServer({
+    port: 0,
+    roads,
+    clock,
+    waitForDuration,
+  });
   testContext.after(() => server.close());
   const signIn = async (login) =>
     createApiClient(server.url, await signInWithCode(server, login));

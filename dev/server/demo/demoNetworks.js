@@ -32,7 +32,7 @@ export const COLOMBO_NETWORK = {
   ],
 };
 
-export const COASTAL_NETWORK = {
+const COASTAL_NETWORK = {
   name: "Palm Coast Hospitals",
   slaMinutesRoutine: 120,
   slaMinutesUrgent: 60,

@@ -55,7 +55,7 @@ const addNetwork = (services, { outline, hospitals, ...details }) => {
 
 /** Returns the id of a new account with no session. */
 const addUser = ({ accounts, sessions }, login) => {
-  const user = sessions.authenticate(
+  const user = sessions.authenticateToken(
     accounts.signIn({ login, language: "en" }),
   );
   sessions.revokeSessions([user.tokenHash]);

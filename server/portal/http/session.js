@@ -24,7 +24,7 @@ export const clearSessionCookie = (request, response) =>
 
 /** Sets `request.staffMember`, which is undefined without a valid session. */
 export const createAuthenticator = (staff) => (request, _response, next) => {
-  request.staffMember = staff.authenticate(getSessionToken(request));
+  request.staffMember = staff.authenticateToken(getSessionToken(request));
   next();
 };
 

@@ -44,7 +44,7 @@ export const createStaffService = ({ database, clock, runTransaction }) => {
     });
 
   /** Returns the token's member, or undefined. */
-  const authenticate = (token) =>
+  const authenticateToken = (token) =>
     queries.findBySession.get(getSha256(token), clock.now());
 
   const revokeSession = (token) => queries.deleteSession.run(getSha256(token));
@@ -55,7 +55,7 @@ export const createStaffService = ({ database, clock, runTransaction }) => {
     addMember,
     removeMember,
     createSession,
-    authenticate,
+    authenticateToken,
     revokeSession,
   };
 };

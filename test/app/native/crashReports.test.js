@@ -6,13 +6,17 @@ import {
 
 const mockSendEnvelope = jest.fn(async () => ({}));
 
-// The real SDK, with a transport that records each envelope and sends nothing.
+// The real SDK, with a transport: createTransport that records each envelope and sends nothing.
 jest.mock("@sentry/react-native", () => {
   const sdk = jest.requireActual("@sentry/react-native");
-  const transport = () => ({ send: mockSendEnvelope, flush: async () => true });
+  const createTransport = () => ({
+    send: mockSendEnvelope,
+    flush: async () => true,
+  });
   return {
     ...sdk,
-    init: (options) => sdk.init({ ...options, transport, enableNative: false }),
+    init: (options) =>
+      sdk.init({ ...options, transport: createTransport, enableNative: false }),
   };
 });
 

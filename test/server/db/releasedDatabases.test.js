@@ -24,7 +24,7 @@ const openRelease = (fileName) =>
 for (const fileName of readdirSync(RELEASES_DIRECTORY)) {
   test(`the orders in ${fileName} are listed whole`, () => {
     const { accounts, sessions, history } = openRelease(fileName);
-    const user = sessions.authenticate(
+    const user = sessions.authenticateToken(
       accounts.signIn({ login: "center@example.com", language: "en" }),
     );
     const { items } = history.listOrders(user, { limit: 20 });
